@@ -1,13 +1,22 @@
 import { registerRootComponent } from "expo";
+import { QueryClientProvider } from "@tanstack/react-query";
 import { ExpoRoot } from "expo-router";
+import { Boot } from "@/components/shell/Boot";
+import { createQueryClient } from "@/hooks/core";
 import { DevicesContext, type Devices } from "@/hooks/devices";
+import "./theme/global.css";
 
 const routes = require.context("../app");
+const queryClient = createQueryClient();
 
 function App({ devices }: { devices: Devices }) {
   return (
     <DevicesContext value={devices}>
-      <ExpoRoot context={routes} />
+      <QueryClientProvider client={queryClient}>
+        <Boot>
+          <ExpoRoot context={routes} />
+        </Boot>
+      </QueryClientProvider>
     </DevicesContext>
   );
 }

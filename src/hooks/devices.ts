@@ -1,9 +1,10 @@
-import { createContext, use, type ComponentType } from "react";
+import type { ComponentType } from "react";
 import type { Language } from "@/rules/site";
 import type { CoreDevices } from "@/services/core";
 import type { Files } from "@/services/files";
 import type { PermissionGate } from "@/services/permission";
 import type { BluetoothLink } from "@/services/printing/link";
+import { createProvided } from "./provided";
 
 export interface ScannerProps {
   torch: boolean;
@@ -42,10 +43,4 @@ export interface Devices extends CoreDevices {
   pickDate(request: DateRequest): Promise<Date | null>;
 }
 
-export const DevicesContext = createContext<Devices | null>(null);
-
-export function useDevices(): Devices {
-  const devices = use(DevicesContext);
-  if (!devices) throw new Error("The app was mounted without its devices");
-  return devices;
-}
+export const [DevicesContext, useDevices] = createProvided<Devices>("Devices");

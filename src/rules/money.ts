@@ -3,6 +3,8 @@ import { LIMITS } from "./limits";
 export const CURRENCY_CODES = ["IDR", "MYR", "PHP", "THB", "VND", "INR", "SGD", "USD"] as const;
 export type Currency = (typeof CURRENCY_CODES)[number];
 
+export const DEFAULT_CURRENCY: Currency = "IDR";
+
 // Symbols are letters, because printers disagree on every currency sign.
 const CURRENCIES: Record<Currency, { symbol: string; thousands: string; banknotes: number[] }> = {
   IDR: { symbol: "Rp", thousands: ".", banknotes: [2000, 5000, 10_000, 20_000, 50_000, 100_000] },

@@ -1,0 +1,12 @@
+import { Tabs } from "expo-router/js-tabs";
+import { TabBar, TABS } from "@/components/shell/TabBar";
+
+export default function GateTabs() {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}

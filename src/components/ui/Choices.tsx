@@ -1,0 +1,79 @@
+import type { LucideIcon } from "lucide-react-native";
+import { Pressable, View } from "react-native";
+import { classes } from "./classes";
+import { Icon } from "./Icon";
+import { Text, TIGHT_TEXT_SCALE } from "./Text";
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  icon?: LucideIcon;
+  /** For screen readers, where the icon carries part of the meaning. */
+  accessibleName?: string;
+}
+
+interface ChoicesProps<Value> {
+  /** Names the group for screen readers, and shows above it when `captioned`. */
+  label: string;
+  captioned?: boolean;
+  options: readonly Choice<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  /** Equal chips, this many to a row. Without it each takes the room its label needs. */
+  columns?: number;
+  disabled?: boolean;
+}
+
+/** Chips of which one is chosen. */
+export function Choices<Value>({
+  label,
+  captioned,
+  options,
+  value,
+  onChange,
+  columns,
+  disabled,
+}: ChoicesProps<Value>) {
+  const width = columns ? { flexBasis: `${100 / (columns + 1)}%` as const } : undefined;
+  return (
+    <View className="gap-2">
+      {captioned && <Text variant="label">{label}</Text>}
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
+        {options.map((option) => {
+          const chosen = option.value === value;
+          const tone = chosen ? "canvas" : "ink";
+          return (
+            <Pressable
+              key={String(option.value)}
+              role="radio"
+              aria-checked={chosen}
+              aria-label={option.accessibleName ?? option.label}
+              disabled={disabled}
+              onPress={() => onChange(option.value)}
+              style={width}
+              className={classes(
+                "min-h-12 min-w-12 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-control border active:opacity-70",
+                columns ? "px-1" : "px-2.5",
+                chosen ? "border-ink bg-ink" : "border-hairline bg-panel",
+                disabled && !chosen && "opacity-50",
+              )}
+            >
+              {option.icon && <Icon as={option.icon} tone={tone} />}
+              {option.label !== "" && (
+                <Text
+                  variant="label"
+                  tone={tone}
+                  numberOfLines={2}
+                  className="shrink text-center"
+                  maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+                >
+                  {option.label}
+                </Text>
+              )}
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import { View, type ViewProps } from "react-native";
+import { classes } from "./classes";
+
+export function Panel({ className, ...props }: ViewProps) {
+  return (
+    <View
+      className={classes("rounded-card border border-hairline bg-panel p-4", className)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,124 @@
+import { keepPreviousData, useQueryClient } from "@tanstack/react-query";
+import { useRouter } from "expo-router";
+import { useCallback, useState } from "react";
+import { lastWrittenAt, listAuditEntries } from "@/database/queries/audit";
+import { countParked, listParked } from "@/database/queries/onSite";
+import { findSession, hasSessions } from "@/database/queries/sessions";
+import type { Session } from "@/rules/session";
+import { checkIn } from "@/services/checkIn";
+import type { Core } from "@/services/core";
+import { correctSession, undoPayment } from "@/services/corrections";
+import { collectPayment, voidSession } from "@/services/exit";
+import { searchSessions } from "@/services/lookup";
+import { useCore, useScreenQuery, useWrite } from "./core";
+
+/** Every read of sessions or their audit entries has a key that starts with this. */
+export const SESSIONS_KEY = ["sessions"];
+
+const sessionKey = (id: string) => [...SESSIONS_KEY, "one", id];
+
+const FIRST_PAGE = 16;
+
+export function useSession(id: string) {
+  const { db } = useCore();
+  return useScreenQuery({
+    queryKey: sessionKey(id),
+    queryFn: () => db.read((orm) => findSession(orm, id)),
+  }).data;
+}
+
+export function useSessionHistory(id: string) {
+  const { db } = useCore();
+  const queryFn = () => db.read((orm) => listAuditEntries(orm, id));
+  return useScreenQuery({ queryKey: [...SESSIONS_KEY, "history", id], queryFn }).data ?? [];
+}
+
+/** Undefined until it is known. */
+export function useHasSessions(tariffId?: string) {
+  const { db } = useCore();
+  const queryFn = () => db.read((orm) => hasSessions(orm, tariffId));
+  return useScreenQuery({ queryKey: [...SESSIONS_KEY, "exist", tariffId], queryFn }).data;
+}
+
+export function useLastWrittenAt() {
+  const { db } = useCore();
+  return useScreenQuery({
+    queryKey: [...SESSIONS_KEY, "lastWritten"],
+    queryFn: () => db.read(lastWrittenAt),
+  }).data;
+}
+
+export function useParkedCounts() {
+  const { db } = useCore();
+  const { data: byTariff = [] } = useScreenQuery({
+    queryKey: [...SESSIONS_KEY, "counts"],
+    queryFn: () => db.read(countParked),
+  });
+  return { byTariff, total: byTariff.reduce((total, { parked }) => total + parked, 0) };
+}
+
+/** Reads one screenful, and twice as much each time the list is scrolled to its end. */
+function useGrowingList(filter: string, read: (limit: number) => Promise<Session[]>) {
+  const [grown, setGrown] = useState({ filter, limit: FIRST_PAGE });
+  const limit = grown.filter === filter ? grown.limit : FIRST_PAGE;
+  const { data, isPlaceholderData } = useScreenQuery({
+    queryKey: [...SESSIONS_KEY, "list", filter, limit],
+    queryFn: () => read(limit),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  return {
+    sessions: data ?? [],
+    isEmpty: data?.length === 0 && !isPlaceholderData,
+    loadMore() {
+      if (data && data.length >= limit) setGrown({ filter, limit: limit * 2 });
+    },
+  };
+}
+
+export type SessionList = ReturnType<typeof useGrowingList>;
+
+export function useParkedList(search: string, tariffId: string | null): SessionList {
+  const { db } = useCore();
+  return useGrowingList(`parked ${tariffId} ${search}`, (limit) =>
+    db.read((orm) => listParked(orm, { search, tariffId, limit })),
+  );
+}
+
+export function useSessionSearch(search: string): SessionList {
+  const core = useCore();
+  return useGrowingList(`search ${search}`, (limit) => searchSessions(core, search, limit));
+}
+
+/** Opens Session detail with the row already in hand, so that the fee shows on its first frame. */
+export function useOpenSession() {
+  const client = useQueryClient();
+  const router = useRouter();
+  return useCallback(
+    (session: Session) => {
+      const queryKey = sessionKey(session.id);
+      client.setQueryData(queryKey, session);
+      void client.invalidateQueries({ queryKey, refetchType: "none" });
+      router.navigate(`/session/${session.id}`);
+    },
+    [client, router],
+  );
+}
+
+function useSessionWrite<Input>(service: (core: Core, input: Input) => Promise<Session>) {
+  const client = useQueryClient();
+  return useWrite(
+    async (core, input: Input) => {
+      const session = await service(core, input);
+      client.setQueryData(sessionKey(session.id), session);
+      return session;
+    },
+    [SESSIONS_KEY],
+  );
+}
+
+export const useCheckIn = () => useWrite(checkIn, [SESSIONS_KEY]);
+export const useCollectPayment = () => useSessionWrite(collectPayment);
+export const useVoidSession = () => useSessionWrite(voidSession);
+export const useCorrectSession = () => useSessionWrite(correctSession);
+export const useUndoPayment = () => useSessionWrite(undoPayment);
