@@ -9,13 +9,25 @@ export type QrMode = (typeof QR_MODES)[number];
 
 export const MAX_FEED_LINES = 10;
 
-export interface Printer {
-  id: string;
+/** What the attendant chooses in Printer setup. */
+export interface PrinterSettings {
   name: string;
   address: string;
   paperWidth: PaperWidth;
-  charsPerLine: number;
   qrMode: QrMode;
   feedLines: number;
   cut: boolean;
 }
+
+export interface Printer extends PrinterSettings {
+  id: string;
+  charsPerLine: number;
+}
+
+// No cut: on some printers without a blade the command leaves a mark on the paper.
+export const PRINTER_DEFAULTS = {
+  paperWidth: 58,
+  qrMode: "command",
+  feedLines: 3,
+  cut: false,
+} as const;
