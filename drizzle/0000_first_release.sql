@@ -55,10 +55,13 @@ CREATE TABLE `sessions` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `sessions_ticketCode_unique` ON `sessions` (`ticketCode`);--> statement-breakpoint
 CREATE INDEX `sessions_parked` ON `sessions` (`entryAt`,`ticketCode`,`plate`,`tariffId`) WHERE state = 'parked';--> statement-breakpoint
-CREATE INDEX `sessions_paid` ON `sessions` (`exitAt`,`tariffId`,`fee`,`entryAt`) WHERE state = 'paid';--> statement-breakpoint
-CREATE INDEX `sessions_void` ON `sessions` (`voidedAt`,`tariffId`,`entryAt`) WHERE state = 'void';--> statement-breakpoint
-CREATE INDEX `sessions_entry` ON `sessions` (`entryAt`,`tariffId`);--> statement-breakpoint
-CREATE INDEX `sessions_plate` ON `sessions` (`plate`,`state`,`entryAt`);--> statement-breakpoint
+CREATE INDEX `sessions_parked_type` ON `sessions` (`tariffId`,`entryAt`) WHERE state = 'parked';--> statement-breakpoint
+CREATE INDEX `sessions_parked_plate` ON `sessions` (`plate`,`entryAt`) WHERE state = 'parked';--> statement-breakpoint
+CREATE INDEX `sessions_closed_plate` ON `sessions` (`plate`,`entryAt`) WHERE state <> 'parked';--> statement-breakpoint
+CREATE INDEX `sessions_type` ON `sessions` (`tariffId`,`entryAt`);--> statement-breakpoint
+CREATE INDEX `sessions_paid` ON `sessions` (`tariffId`,`exitAt`,`fee`,`entryAt`) WHERE state = 'paid';--> statement-breakpoint
+CREATE INDEX `sessions_void` ON `sessions` (`tariffId`,`voidedAt`,`entryAt`) WHERE state = 'void';--> statement-breakpoint
+CREATE INDEX `sessions_entry` ON `sessions` (`entryAt`);--> statement-breakpoint
 CREATE INDEX `sessions_sequence` ON `sessions` (`ticketDay`,`ticketSeq`);--> statement-breakpoint
 CREATE TABLE `sites` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -14,6 +14,7 @@ const oneOf = (values: readonly string[]) => `in ('${values.join("', '")}')`;
 
 /** The state as a literal, so that SQLite can choose a partial index when it prepares. */
 export const inState = (state: SessionState) => sql.raw(`state = '${state}'`);
+export const isClosed = sql.raw("state <> 'parked'");
 
 export const sites = sqliteTable(
   "sites",
@@ -95,15 +96,20 @@ export const sessions = sqliteTable(
     ),
   },
   (table) => [
+    // The indexes of parked sessions do not grow with the site's history.
     index("sessions_parked")
       .on(table.entryAt, table.ticketCode, table.plate, table.tariffId)
       .where(inState("parked")),
+    index("sessions_parked_type").on(table.tariffId, table.entryAt).where(inState("parked")),
+    index("sessions_parked_plate").on(table.plate, table.entryAt).where(inState("parked")),
+    index("sessions_closed_plate").on(table.plate, table.entryAt).where(isClosed),
+    // With the type first, a report's figure for a type is one run of an index, with no sorting.
+    index("sessions_type").on(table.tariffId, table.entryAt),
     index("sessions_paid")
-      .on(table.exitAt, table.tariffId, table.fee, table.entryAt)
+      .on(table.tariffId, table.exitAt, table.fee, table.entryAt)
       .where(inState("paid")),
-    index("sessions_void").on(table.voidedAt, table.tariffId, table.entryAt).where(inState("void")),
-    index("sessions_entry").on(table.entryAt, table.tariffId),
-    index("sessions_plate").on(table.plate, table.state, table.entryAt),
+    index("sessions_void").on(table.tariffId, table.voidedAt, table.entryAt).where(inState("void")),
+    index("sessions_entry").on(table.entryAt),
     index("sessions_sequence").on(table.ticketDay, table.ticketSeq),
     rule(
       "session_plate",

@@ -1,9 +1,9 @@
-import { and, count, desc, eq, ne, or, sql, type SQL } from "drizzle-orm";
+import { and, count, desc, eq, inArray, or, sql, type SQL } from "drizzle-orm";
 import { compact } from "@/rules/plate";
 import type { Session } from "@/rules/session";
-import { parseTicketCode } from "@/rules/ticketCode";
+import { formatTicketCode, parseTicketCode } from "@/rules/ticketCode";
 import type { Orm } from "../connection";
-import { inState, sessions } from "../schema";
+import { inState, isClosed, sessions } from "../schema";
 import { selectSessions } from "./sessions";
 
 export interface ParkedFilter {
@@ -19,10 +19,10 @@ function matchRank(key: string): SQL {
   // instr() has no wildcards, so % and _ are plain characters.
   const inCode = sql`instr(replace(${sessions.ticketCode}, '-', ''), ${key})`;
   const isNumber = /^\d{1,5}$/.test(key);
-  const whole = or(
-    eq(sessions.plate, key),
-    isNumber ? eq(sessions.ticketSeq, Number(key)) : undefined,
-  );
+  const hasNumber = isNumber
+    ? sql`${sessions.ticketCode} glob ${formatTicketCode("*", "??????", Number(key))}`
+    : undefined;
+  const whole = or(eq(sessions.plate, key), hasNumber);
   // Every code of a day shares its date, so a few digits or one letter would match them all.
   const code = isNumber || key.length < 2 ? sql`0` : inCode;
   return sql`case when ${whole} then 1 when instr(${sessions.plate}, ${key}) then 2 when ${code} then 3 end`;
@@ -35,10 +35,19 @@ export async function listParked(
 ): Promise<Session[]> {
   const key = compact(search);
   const rank = key ? matchRank(key) : undefined;
-  return selectSessions(orm)
-    .where(and(inState("parked"), tariffId ? eq(sessions.tariffId, tariffId) : undefined, rank))
-    .orderBy(...(rank ? [rank] : []), ...NEWEST_FIRST)
+  const order = [...(rank ? [rank] : []), ...NEWEST_FIRST];
+  // The plus keeps SQLite off the index of the type's whole history.
+  const ofType = tariffId ? sql`+${sessions.tariffId} = ${tariffId}` : undefined;
+  // Ranked within one small index, so that only the rows to show are read.
+  const shown = orm
+    .select({ rowid: sql`rowid` })
+    .from(sessions)
+    .where(and(inState("parked"), ofType, rank))
+    .orderBy(...order)
     .limit(limit);
+  return selectSessions(orm)
+    .where(inArray(sql`rowid`, shown))
+    .orderBy(...order);
 }
 
 /** Paid and void sessions with exactly this plate or code. */
@@ -53,7 +62,7 @@ export async function listClosedMatches(
     code ? eq(sessions.ticketCode, code) : undefined,
   );
   return selectSessions(orm)
-    .where(and(matches, ne(sessions.state, "parked")))
+    .where(and(matches, isClosed))
     .orderBy(...NEWEST_FIRST)
     .limit(limit);
 }
