@@ -13,6 +13,8 @@ import { createProvided } from "./provided";
 
 export const [CoreContext, useCore] = createProvided<Core>("Core");
 
+export const DOUBLE_TAP_MS = 500;
+
 export const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
@@ -38,7 +40,7 @@ export function useWrite<Input, Result>(
   const core = useCore();
   const client = useQueryClient();
   const running = useRef(false);
-  const { mutateAsync, error, reset } = useMutation({
+  const { mutateAsync, error, reset, isSuccess } = useMutation({
     mutationFn: (input: Input) => service(core, input),
     onSettled() {
       running.current = false;
@@ -52,5 +54,5 @@ export function useWrite<Input, Result>(
     // A failure reaches the screen as `error`.
     mutateAsync(input).then(onSuccess, () => undefined);
   }
-  return { run, error, clearError: reset };
+  return { run, error, done: isSuccess, clearError: reset };
 }

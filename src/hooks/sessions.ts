@@ -3,7 +3,7 @@ import { useRouter } from "expo-router";
 import { useCallback, useState } from "react";
 import { lastWrittenAt, listAuditEntries } from "@/database/queries/audit";
 import { countParked, listParked } from "@/database/queries/onSite";
-import { findSession, hasSessions } from "@/database/queries/sessions";
+import { findLastSession, findSession, hasSessions } from "@/database/queries/sessions";
 import type { Session } from "@/rules/session";
 import { checkIn } from "@/services/checkIn";
 import type { Core } from "@/services/core";
@@ -40,6 +40,14 @@ export function useHasSessions(tariffId?: string) {
   return useScreenQuery({ queryKey: [...SESSIONS_KEY, "exist", tariffId], queryFn }).data;
 }
 
+export function useLastSession() {
+  const { db } = useCore();
+  return useScreenQuery({
+    queryKey: [...SESSIONS_KEY, "last"],
+    queryFn: () => db.read(findLastSession),
+  }).data;
+}
+
 export function useLastWrittenAt() {
   const { db } = useCore();
   return useScreenQuery({
@@ -70,6 +78,7 @@ function useGrowingList(filter: string, read: (limit: number) => Promise<Session
   return {
     sessions: data ?? [],
     isEmpty: data?.length === 0 && !isPlaceholderData,
+
     loadMore() {
       if (data && data.length >= limit) setGrown({ filter, limit: limit * 2 });
     },
@@ -103,6 +112,16 @@ export function useOpenSession() {
     },
     [client, router],
   );
+}
+
+/** For Enter in a search: opens the session if there is just one that could be meant. */
+export function useOpenOnlyMatch() {
+  const core = useCore();
+  const openSession = useOpenSession();
+  return async (search: string) => {
+    const [best, next] = await searchSessions(core, search, 2);
+    if (best && (!next || (best.state === "parked" && next.state !== "parked"))) openSession(best);
+  };
 }
 
 function useSessionWrite<Input>(service: (core: Core, input: Input) => Promise<Session>) {

@@ -11,18 +11,20 @@ interface BannerProps {
   tone: StatusTone;
   title: string;
   detail?: string;
+  /** For the screen's main answer. */
+  large?: boolean;
   /** Buttons, in a row below the text. */
   children?: ReactNode;
 }
 
-export function Banner({ tone, title, detail, children }: BannerProps) {
+export function Banner({ tone, title, detail, large, children }: BannerProps) {
   const { wash, icon } = STATUS_LOOK[tone];
   return (
     <View className={classes("gap-2 rounded-control px-3 py-2.5", wash)}>
       <View className="flex-row gap-2">
-        <Icon as={icon} tone={tone} />
+        <Icon as={icon} tone={tone} size={large ? 28 : 20} />
         <View role="alert" aria-live="polite" className="flex-1">
-          <Text variant="label">{title}</Text>
+          <Text variant={large ? "title" : "label"}>{title}</Text>
           {detail !== undefined && <Text variant="detail">{detail}</Text>}
         </View>
       </View>

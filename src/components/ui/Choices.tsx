@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { classes } from "./classes";
 import { Icon } from "./Icon";
@@ -21,7 +22,11 @@ interface ChoicesProps<Value> {
   onChange(value: Value): void;
   /** Equal chips, this many to a row. Without it each takes the room its label needs. */
   columns?: number;
+  /** A small label under its icon, for many chips in little room. */
+  dense?: boolean;
   disabled?: boolean;
+  /** Flows on after the last chip. */
+  children?: ReactNode;
 }
 
 /** Chips of which one is chosen. */
@@ -32,7 +37,9 @@ export function Choices<Value>({
   value,
   onChange,
   columns,
+  dense,
   disabled,
+  children,
 }: ChoicesProps<Value>) {
   const width = columns ? { flexBasis: `${100 / (columns + 1)}%` as const } : undefined;
   return (
@@ -54,6 +61,7 @@ export function Choices<Value>({
               className={classes(
                 "min-h-12 min-w-12 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-control border active:opacity-70",
                 columns ? "px-1" : "px-2.5",
+                dense && "flex-col gap-0",
                 chosen ? "border-ink bg-ink" : "border-hairline bg-panel",
                 disabled && !chosen && "opacity-50",
               )}
@@ -63,8 +71,7 @@ export function Choices<Value>({
                 <Text
                   variant="label"
                   tone={tone}
-                  numberOfLines={2}
-                  className="shrink text-center"
+                  className={classes("max-w-full shrink text-center", dense && "text-caption")}
                   maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
                 >
                   {option.label}
@@ -73,6 +80,7 @@ export function Choices<Value>({
             </Pressable>
           );
         })}
+        {children}
       </View>
     </View>
   );

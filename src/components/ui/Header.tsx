@@ -10,6 +10,7 @@ export interface HeaderProps {
   title: string;
   isCode?: boolean;
   subtitle?: ReactNode;
+  subtitleLines?: number;
   /** Shows the back button. */
   onBack?(): void;
   action?: ReactNode;
@@ -21,7 +22,7 @@ export function useGoBack(): () => void {
   return useCallback(() => (router.canGoBack() ? router.back() : router.replace("/")), [router]);
 }
 
-export function Header({ title, isCode, subtitle, onBack, action }: HeaderProps) {
+export function Header({ title, isCode, subtitle, subtitleLines, onBack, action }: HeaderProps) {
   const { t } = useWording();
   return (
     <View className="min-h-16 flex-row items-center gap-3 px-4 py-2">
@@ -39,7 +40,7 @@ export function Header({ title, isCode, subtitle, onBack, action }: HeaderProps)
           <Text
             variant="detail"
             tone="quiet"
-            numberOfLines={1}
+            numberOfLines={subtitleLines}
             maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           >
             {subtitle}

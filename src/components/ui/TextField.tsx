@@ -1,5 +1,6 @@
 import type { Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
+import { TYPE_SCALE } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { classes } from "./classes";
 import { Text } from "./Text";
@@ -13,10 +14,9 @@ export function Input({ className, ...props }: InputProps) {
     <TextInput
       placeholderTextColor={palette.quiet}
       cursorColor={palette.good}
-      className={classes(
-        "min-h-12 min-w-0 font-regular text-body text-ink outline-none",
-        className,
-      )}
+      // The size alone: a line height would clip the text of a larger field on Android.
+      style={{ fontSize: TYPE_SCALE.body[0] }}
+      className={classes("min-h-12 min-w-0 font-regular text-ink outline-none", className)}
       {...props}
     />
   );

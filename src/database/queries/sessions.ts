@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, max, type SQL } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, max, sql, type SQL } from "drizzle-orm";
 import type { SessionChanges } from "@/rules/audit";
 import { Refusal } from "@/rules/refusal";
 import type { Session } from "@/rules/session";
@@ -20,6 +20,10 @@ export const findSession = (orm: Orm, id: string) => findOne(orm, eq(sessions.id
 
 export const findSessionByCode = (orm: Orm, ticketCode: string) =>
   findOne(orm, eq(sessions.ticketCode, ticketCode));
+
+/** The session checked in last, whatever the clock said. */
+export const findLastSession = (orm: Orm) =>
+  findOne(orm, sql`rowid = (select max(rowid) from ${sessions})`);
 
 export async function requireSession(orm: Orm, id: string): Promise<Session> {
   const session = await findSession(orm, id);

@@ -1,3 +1,36 @@
 import type { Messages } from "./types";
 
-export const checkIn = {} as const satisfies Messages;
+export const checkIn = {
+  subtitle: { en: "%{total} on site · %{site}", id: "%{total} terparkir · %{site}" },
+  plate: { en: "Plate number", id: "Plat nomor" },
+  type: { en: "Vehicle type", id: "Jenis kendaraan" },
+  keypad: { en: "Keypad", id: "Papan tombol" },
+  deleteKey: { en: "Delete", id: "Hapus" },
+  save: { en: "Save & print", id: "Simpan & cetak" },
+  note: { en: "Note", id: "Catatan" },
+  addNote: { en: "Add note", id: "Tambah catatan" },
+  editNote: { en: "Edit note", id: "Ubah catatan" },
+  noteTitle: { en: "Colour or helmets", id: "Warna atau helm" },
+  oneHelmet: { en: "1 helmet", id: "1 helm" },
+  twoHelmets: { en: "2 helmets", id: "2 helm" },
+  black: { en: "Black", id: "Hitam" },
+  white: { en: "White", id: "Putih" },
+  red: { en: "Red", id: "Merah" },
+  blue: { en: "Blue", id: "Biru" },
+  firstHint: { en: "Type the plate, then save.", id: "Ketik plat nomor, lalu simpan." },
+  lastPrinted: { en: "no. %{number} printed", id: "no. %{number} tercetak" },
+  lastSaved: { en: "no. %{number} saved", id: "no. %{number} tersimpan" },
+  open: { en: "Open", id: "Buka" },
+  warningTitle: { en: "Check in anyway?", id: "Tetap masukkan?" },
+  duplicate: { en: "%{plate} is already parked", id: "%{plate} sudah terparkir" },
+  duplicateHint: {
+    en: "%{type}, came in at %{time} on ticket %{number}.",
+    id: "%{type}, masuk %{time} dengan karcis %{number}.",
+  },
+  clockBehind: { en: "The phone's clock is behind", id: "Jam HP mundur" },
+  clockBehindHint: {
+    en: "The last record was made at %{time}, which is later than now. A wrong clock gives wrong fees.",
+    id: "Catatan terakhir dibuat %{time}, lebih baru dari jam sekarang. Jam yang salah membuat tarif salah.",
+  },
+  fixClock: { en: "Fix", id: "Perbaiki" },
+} as const satisfies Messages;

@@ -1,0 +1,55 @@
+import { useFocusEffect } from "expo-router";
+import Printer from "lucide-react-native/icons/printer";
+import { useState, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useCheckInForm } from "@/hooks/checkInForm";
+import { useWording } from "@/hooks/wording";
+import { Keypad } from "../keypad/Keypad";
+import { FailureBanner } from "../ui/Banner";
+import { Button } from "../ui/Button";
+import { TypeChips } from "../vehicle/TypeChips";
+import { NoteDialog } from "./NoteDialog";
+import { PlateField } from "./PlateField";
+import { WarningsDialog } from "./WarningsDialog";
+
+export function CheckInForm({ strips }: { strips: ReactNode }) {
+  const { t } = useWording();
+  const form = useCheckInForm();
+  const [editingNote, setEditingNote] = useState(false);
+  useFocusEffect(form.plate.actions.focus);
+
+  function keepNote(note: string) {
+    form.setNote(note);
+    setEditingNote(false);
+  }
+
+  return (
+    <>
+      <ScrollView keyboardShouldPersistTaps="always" contentContainerClassName="grow gap-1">
+        <View className="grow gap-2 px-4">
+          {form.error ? <FailureBanner error={form.error} /> : strips}
+          <TypeChips tariffs={form.tariffs} value={form.tariffId} onChange={form.chooseTariff} />
+          <PlateField
+            plate={form.plate}
+            problem={form.plateProblem}
+            note={form.note}
+            onSubmit={form.save}
+            onEditNote={() => setEditingNote(true)}
+          />
+        </View>
+        <Keypad actions={form.plate.actions} className="h-40 max-h-80 grow-[2]" />
+      </ScrollView>
+      <Button
+        variant="main"
+        icon={Printer}
+        label={t("checkIn.save")}
+        onPress={form.save}
+        className="mx-4 mb-2 mt-1"
+      />
+      {editingNote && <NoteDialog note={form.note} onDone={keepNote} />}
+      {form.warnings && (
+        <WarningsDialog warnings={form.warnings} onContinue={form.confirm} onCancel={form.cancel} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useParkedCounts } from "@/hooks/sessions";
+import { useSite } from "@/hooks/site";
+import { useWording } from "@/hooks/wording";
+import { PrinterPill } from "../printing/PrinterPill";
+import { ReprintPrompt } from "../printing/ReprintPrompt";
+import { Screen } from "../ui/Screen";
+import { CheckInForm } from "./CheckInForm";
+import { ClockStrip, LastTicketStrip } from "./Strips";
+
+function SiteLine() {
+  const { t, number } = useWording();
+  return t("checkIn.subtitle", {
+    total: number(useParkedCounts().total),
+    site: useSite()?.name ?? "",
+  });
+}
+
+export function CheckInScreen() {
+  const { t } = useWording();
+  // Made here, so that a key press renders the form and not these.
+  const strips = (
+    <>
+      <ClockStrip />
+      <ReprintPrompt fallback={<LastTicketStrip />} />
+    </>
+  );
+  return (
+    <Screen
+      inTabs
+      fill
+      title={t("common.tabCheckIn")}
+      subtitle={<SiteLine />}
+      subtitleLines={1}
+      action={<PrinterPill />}
+    >
+      <CheckInForm strips={strips} />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Session } from "@/rules/session";
+import { useGoBack } from "../ui/Header";
+import { Screen } from "../ui/Screen";
+import { TapGuard } from "../ui/TapGuard";
+import { History } from "./History";
+
+interface SessionFrameProps {
+  session: Session;
+  action?: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** What Session detail has in every state: the vehicle on top and its history below. */
+export function SessionFrame({ session, children, ...screen }: SessionFrameProps) {
+  return (
+    <TapGuard className="flex-1">
+      <Screen
+        isCode
+        title={session.plate}
+        subtitle={`${session.ticketCode} · ${session.tariffSnapshot.name}`}
+        onBack={useGoBack()}
+        {...screen}
+      >
+        <View className="gap-2">{children}</View>
+        <History sessionId={session.id} />
+      </Screen>
+    </TapGuard>
+  );
+}
