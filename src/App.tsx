@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { ExpoRoot } from "expo-router";
+import { PrintingProvider } from "@/components/printing/PrintingProvider";
 import { Boot } from "@/components/shell/Boot";
 import { createQueryClient } from "@/hooks/core";
 import { DevicesContext, type Devices } from "@/hooks/devices";
@@ -14,7 +15,9 @@ function App({ devices }: { devices: Devices }) {
     <DevicesContext value={devices}>
       <QueryClientProvider client={queryClient}>
         <Boot>
-          <ExpoRoot context={routes} />
+          <PrintingProvider>
+            <ExpoRoot context={routes} />
+          </PrintingProvider>
         </Boot>
       </QueryClientProvider>
     </DevicesContext>

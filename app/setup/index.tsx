@@ -1,0 +1,1 @@
+export { SiteStep as default } from "@/components/setup/SiteStep";

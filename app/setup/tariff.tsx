@@ -1,0 +1,1 @@
+export { DraftTariffScreen as default } from "@/components/setup/DraftTariffScreen";

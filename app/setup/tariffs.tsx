@@ -1,0 +1,1 @@
+export { TariffsStep as default } from "@/components/setup/TariffsStep";

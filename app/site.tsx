@@ -1,0 +1,7 @@
+import { SiteProfileScreen } from "@/components/settings/SiteProfileScreen";
+import { useSite } from "@/hooks/site";
+
+export default function SiteRoute() {
+  const site = useSite();
+  return site && <SiteProfileScreen site={site} />;
+}
