@@ -1,0 +1,18 @@
+import Constants from "expo-constants";
+import { impactAsync } from "expo-haptics";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { Linking } from "react-native";
+import type { Phone } from "@/hooks/devices";
+import { phoneLanguage } from "./language";
+
+// None of these is worth interrupting the gate for when the phone cannot do it.
+const attempt = (call: Promise<unknown>) => void call.catch(() => undefined);
+
+export const phone: Phone = {
+  language: phoneLanguage(),
+  appVersion: Constants.expoConfig?.version ?? "",
+  hapticTick: () => attempt(impactAsync()),
+  setKeepAwake: (awake) => attempt(awake ? activateKeepAwakeAsync() : deactivateKeepAwake()),
+  openAppSettings: () => attempt(Linking.openSettings()),
+  openClockSettings: () => attempt(Linking.sendIntent("android.settings.DATE_SETTINGS")),
+};
