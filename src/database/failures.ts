@@ -7,3 +7,10 @@ export function rootMessage(error: unknown): string {
 
 export const isDiskFull = (error: unknown): boolean =>
   /disk is full|ENOSPC|No space left/i.test(rootMessage(error));
+
+/** The column whose value another row already has, if that is what failed. */
+export const repeatedColumn = (error: unknown): string | undefined =>
+  /UNIQUE constraint failed: \w+\.(\w+)/.exec(rootMessage(error))?.[1];
+
+export const isCheckFailure = (error: unknown): boolean =>
+  rootMessage(error).includes("CHECK constraint failed");
