@@ -52,6 +52,13 @@ test.each([
   expect(await accessPaths(work)).toEqual([path]);
 });
 
+test("a whole ticket code is looked up, as a code and as a plate", async () => {
+  expect(await accessPaths((orm) => listClosedMatches(orm, "PK-260312-0042", 10))).toEqual([
+    "sessions_closed_plate (plate=?)",
+    "sessions_ticketCode_unique (ticketCode=?)",
+  ]);
+});
+
 test("totals read the range, what ended after it and what is parked", async () => {
   expect(await accessPaths((orm) => totalsByType(orm, { range, tariffId: null }))).toEqual([
     PAID_IN_RANGE,

@@ -57,12 +57,13 @@ export async function listClosedMatches(
   limit: number,
 ): Promise<Session[]> {
   const code = parseTicketCode(search);
+  // Each side repeats the state: named once outside, it makes SQLite scan every closed session.
   const matches = or(
-    eq(sessions.plate, compact(search)),
-    code ? eq(sessions.ticketCode, code) : undefined,
+    and(eq(sessions.plate, compact(search)), isClosed),
+    code ? and(eq(sessions.ticketCode, code), isClosed) : undefined,
   );
   return selectSessions(orm)
-    .where(and(matches, isClosed))
+    .where(matches)
     .orderBy(...NEWEST_FIRST)
     .limit(limit);
 }
