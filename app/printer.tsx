@@ -68,7 +68,7 @@ export default function PrinterSetupScreen() {
       {pairing.devices?.length === 0 && <PairingHelp pairing={pairing} />}
       {devices.length > 0 && (
         <>
-          <PrinterTrouble onCheck={pairing.checkAgain} />
+          <PrinterTrouble settings={draft} />
           <DeviceList devices={devices} chosen={draft?.address} onPick={pick} />
         </>
       )}

@@ -67,9 +67,9 @@ export function createVirtualLink({ faults, setFaults, ...printer }: FarEnd) {
       if (socket === "open") return;
       socket = "connecting";
       await dawdle();
+      if (faults().staleLink) setFaults({ staleLink: false });
       socket = faults().off || faults().unpaired ? "closed" : "open";
       if (socket === "closed") throw new Error("EUNSPECIFIED");
-      if (faults().staleLink) setFaults({ staleLink: false });
     },
     disconnect: async () => closeSocket(),
     write: (_address, bytes) =>
@@ -78,7 +78,8 @@ export function createVirtualLink({ faults, setFaults, ...printer }: FarEnd) {
         await dawdle();
         requireSocket();
         if (faults().staleLink) return;
-        if (!faults().linkLostMidSlip || bytes.length < SLIP_BYTES) return printer.receive(bytes);
+        const isSlip = bytes.filter(Boolean).length >= SLIP_BYTES;
+        if (!isSlip || !faults().linkLostMidSlip) return printer.receive(bytes);
         printer.receive(bytes.subarray(0, bytes.length / 2));
         closeSocket();
         throw new Error("WRITE_FAILED");

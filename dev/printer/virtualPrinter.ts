@@ -83,9 +83,11 @@ export function createVirtualPrinter() {
   });
 
   function setFaults(changes: Faults): void {
+    // A dead socket never comes back to life; at best the phone notices.
+    const noticed = faults().staleLink && changes.staleLink === false;
     store.setState({ faults: { ...faults(), ...changes } });
     const vanishes = (changes.off || changes.unpaired) && !faults().staleLink;
-    if (vanishes || changes.bluetoothOff) closeSocket();
+    if (vanishes || noticed || changes.bluetoothOff) closeSocket();
   }
 
   return {

@@ -29,7 +29,7 @@ export function useFixPrinter() {
   const spooler = useSpooler();
   return useCallback(
     (status: PrinterStatus) => {
-      if (status === "bluetoothOff") void bluetooth.requestEnable().then(spooler.check);
+      if (status === "bluetoothOff") void bluetooth.requestEnable().then(() => spooler.check());
       else router.navigate("/printer");
     },
     [bluetooth, spooler],

@@ -16,6 +16,7 @@ interface Socket {
   /** Whether the printer answers the paper query; undefined until it has been asked. */
   answers?: boolean;
   usedAt: number;
+  inMidSlip?: boolean;
 }
 
 const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
@@ -25,8 +26,8 @@ export function createConnection(link: BluetoothLink, address: string, now: () =
   // A connect or a write cannot be cancelled, so the next job waits for it and takes over its link.
   const turns = new Mutex();
   let socket: Socket | null = null;
-  /** What the printer may still expect of a slip that was broken off. */
-  let unsentBytes = 0;
+  /** The longest slip sent since the printer last answered. Its end may never have arrived. */
+  let unconfirmedBytes = 0;
 
   async function write(bytes: Uint8Array, deadline: AbortSignal) {
     stopIfLate(deadline);
@@ -36,11 +37,9 @@ export function createConnection(link: BluetoothLink, address: string, now: () =
   async function writePaced(bytes: Uint8Array, deadline: AbortSignal) {
     for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
       const chunk = bytes.subarray(at, at + CHUNK_BYTES);
-      unsentBytes = bytes.length - at;
       await write(chunk, deadline);
       await pause(Math.ceil(chunk.length / BYTES_PER_MS));
     }
-    unsentBytes = 0;
   }
 
   async function askPaper(waitMs: number, deadline: AbortSignal): Promise<Paper> {
@@ -57,20 +56,21 @@ export function createConnection(link: BluetoothLink, address: string, now: () =
 
   /** Rejects when the link proves dead. */
   async function probe(open: Socket, deadline: AbortSignal): Promise<Paper> {
-    // Zeros print nothing. They fill up a picture that was broken off, which would otherwise
-    // swallow the next slip, and let a silent printer's link fail before a slip is on it.
-    await writePaced(new Uint8Array(unsentBytes || (open.answers === false ? 1 : 0)), deadline);
-    if (open.answers === false) return "unknown";
+    // Zeros print nothing. One lets a silent printer's link fail before a slip is on it.
+    if (open.answers === false) return write(Uint8Array.of(0), deadline).then(() => "unknown");
+    // On a new link they fill up a picture that was broken off, or it would swallow the next slip.
+    if (open.answers === undefined) await writePaced(new Uint8Array(unconfirmedBytes), deadline);
 
     const paper = await askPaper(REPLY_WAIT_MS[open.answers ? "answering" : "unknown"], deadline);
     if (open.answers && paper === "unknown") throw new PrintFailure("unreachable");
     open.answers = paper !== "unknown";
+    unconfirmedBytes = 0;
     return paper;
   }
 
   /** Null when there is no link to trust: a write to a dead one can still succeed. */
   async function probeKeptLink(deadline: AbortSignal): Promise<Paper | null> {
-    if (!socket) return null;
+    if (!socket || socket.inMidSlip) return null;
     const idleMs = Math.abs(now().getTime() - socket.usedAt);
     if (!socket.answers && idleMs > LONG_IDLE_MS) return null;
     return probe(socket, deadline).catch(() => null);
@@ -100,8 +100,11 @@ export function createConnection(link: BluetoothLink, address: string, now: () =
     /** Never tries twice: part of the slip may be on paper already. */
     send: (bytes: Uint8Array, deadline: AbortSignal) =>
       turns.runExclusive(async () => {
+        if (!socket) throw new PrintFailure("unreachable");
+        unconfirmedBytes = Math.max(unconfirmedBytes, bytes.length);
+        socket.inMidSlip = true;
         await writePaced(bytes, deadline);
-        if (socket) socket.usedAt = now().getTime();
+        socket = { answers: socket.answers, usedAt: now().getTime() };
       }),
     close: () => turns.runExclusive(async () => socket && hangUp()),
   };

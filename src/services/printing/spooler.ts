@@ -18,7 +18,10 @@ const statusAfter = (work: Promise<unknown>): Promise<PrinterStatus> =>
     (error) => (error instanceof PrintFailure ? error.problem : "ready"),
   );
 
-/** Sends slips through the queue to the saved printer, and reports how that printer is doing. */
+/**
+ * Sends slips through the queue to the saved printer, and reports how that printer is doing.
+ * Printer setup passes `unsaved` settings, to try them out before it stores them.
+ */
 export function createSpooler(
   core: Core,
   printer: TicketPrinter,
@@ -53,17 +56,16 @@ export function createSpooler(
     listPaired: () => printer.listPaired(),
 
     /** Opens the link ahead of the next ticket, and finds out the status. Prints nothing. */
-    async check(): Promise<void> {
-      const saved = await core.db.read(findPrinter);
-      if (!queue.isIdle() || (saved && watched?.checking === saved.address)) return;
-      if (saved && status !== "ready") report("connecting");
+    async check(unsaved?: PrinterSettings): Promise<void> {
+      const settings = unsaved ?? (await core.db.read(findPrinter));
+      if (!queue.isIdle() || (settings && watched?.checking === settings.address)) return;
+      if (settings && status !== "ready") report("connecting");
       await watch(
-        withinLimit((deadline) => connect(saved, deadline)),
-        saved?.address,
+        withinLimit((deadline) => connect(settings, deadline)),
+        settings?.address,
       );
     },
 
-    /** Printer setup tries out `unsaved` settings before it stores them. */
     print(compose: Compose, unsaved?: PrinterSettings): Promise<void> {
       const job = queue.run(async (deadline) => {
         const settings = await connect(unsaved ?? (await core.db.read(findPrinter)), deadline);
