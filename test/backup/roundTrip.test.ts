@@ -86,6 +86,8 @@ const withKeys = (order) => (_, value) =>
   value?.constructor === Object ? Object.fromEntries(order(Object.entries(value))) : value;
 const resaved = (text, replacer, indent) => JSON.stringify(JSON.parse(text), replacer, indent);
 const escaped = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`;
+const inJakarta = (stamp) =>
+  new Date(Date.parse(stamp) + 7 * 3_600_000).toISOString().replace("Z", "+07:00");
 
 const EDITORS = {
   "as exported": (text) => text,
@@ -104,6 +106,7 @@ const EDITORS = {
       text,
       withKeys((entries) => entries.reverse()),
     ),
+  "with times in another zone": (text) => text.replace(/(?<=[aA]t":")[^"]+/g, inJakarta),
   "in ASCII escapes": (text) => text.replace(/[\u0080-\uffff]/g, escaped),
 };
 

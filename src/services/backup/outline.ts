@@ -27,6 +27,8 @@ export function followOutline() {
     /** The parts of a backup that have begun so far. */
     parts,
 
+    resemblesBackup: (): boolean => part !== undefined || parts.size > 0,
+
     takeToken(parsed: ParsedTokenInfo): void {
       const { token, offset } = parsed;
       if (depth === 0 && token !== TokenType.LEFT_BRACE) throw badFile("foreign");

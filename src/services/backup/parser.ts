@@ -28,7 +28,7 @@ export function backupParser(take: (part: BackupPart, value: unknown) => void) {
   json.onValue = ({ value, key, stack }) => take((stack[1]?.key ?? key) as BackupPart, value);
 
   const unreadable = (cause: "damaged" | "cutOff") =>
-    badFile(outline.parts.size > 0 ? cause : "foreign");
+    badFile(outline.resemblesBackup() ? cause : "foreign");
 
   function stream(bytes: Uint8Array): void {
     outline.expectBytes(bytes.length);

@@ -30,7 +30,9 @@ export const pastLimit = (name: keyof typeof BACKUP_LIMITS) =>
 
 export const wrongVersion = (found: unknown) =>
   refusal(({ t }) =>
-    t("backup.wrongVersion", { found: quoted(JSON.stringify(found)), known: SCHEMA_VERSION }),
+    typeof found === "number"
+      ? t("backup.wrongVersion", { found, known: SCHEMA_VERSION })
+      : t("backup.invalidField", { record: t("backup.header"), field: "schemaVersion" }),
   );
 
 export const badPart = (cause: "partMissing" | "partRepeated", part: BackupPart) =>

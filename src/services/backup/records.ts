@@ -14,7 +14,7 @@ import { SESSION_STATES, type Session } from "@/rules/session";
 import { LANGUAGES, type Site } from "@/rules/site";
 import type { Tariff, TariffTerms } from "@/rules/tariff";
 import { parseTicketCode } from "@/rules/ticketCode";
-import { toStamp } from "@/rules/time";
+import { readStamp } from "./stamp";
 
 /** A field added to an entity fails the type check until the backup carries it too. */
 const recordOf = <Entity>(fields: {
@@ -24,15 +24,7 @@ const recordOf = <Entity>(fields: {
 const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 const whole = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
-const STAMP = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3])(?::[0-5]\d){2}Z$/;
-
-function isStamp(text: unknown): boolean {
-  if (typeof text !== "string" || !STAMP.test(text)) return false;
-  // Dates are slow to build, and every month has 28 days.
-  if (text.slice(8, 10) <= "28") return true;
-  return !Number.isNaN(Date.parse(text)) && toStamp(new Date(text)) === text;
-}
-const stamp = v.custom<string>(isStamp);
+const stamp = v.pipe(v.string(), v.transform(readStamp), v.string());
 
 const tariff = recordOf<Tariff>({
   id,
