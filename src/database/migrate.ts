@@ -5,8 +5,6 @@ import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import { Refusal } from "@/rules/refusal";
 import migrations from "../../drizzle/migrations";
 
-const LATEST = Math.max(...migrations.journal.entries.map((entry) => entry.when));
-
 async function lastApplied(orm: SqliteRemoteDatabase): Promise<number> {
   const tables = await orm.values(
     sql`select 1 from sqlite_master where name = '__drizzle_migrations'`,
@@ -19,8 +17,9 @@ async function lastApplied(orm: SqliteRemoteDatabase): Promise<number> {
 }
 
 export async function migrateToLatest(orm: SqliteRemoteDatabase): Promise<void> {
+  const latest = Math.max(...migrations.journal.entries.map((entry) => entry.when));
   const applied = await lastApplied(orm);
-  if (applied > LATEST) throw new Refusal("newerDatabase");
+  if (applied > latest) throw new Refusal("newerDatabase");
   // Only the Expo migrator reads bundled migrations; it uses just what every driver has.
-  if (applied < LATEST) await migrate(orm as unknown as ExpoSQLiteDatabase, migrations);
+  if (applied < latest) await migrate(orm as unknown as ExpoSQLiteDatabase, migrations);
 }

@@ -4,7 +4,8 @@ import { Cancelled } from "@/services/longJob";
 import { addSampleSessions } from "../../dev/sample/sampleSessions";
 import { nodeFiles } from "../support/nodeFiles";
 import { openTestSite } from "../support/testSite";
-import { cancelAtStep, exportText, failureOf, scratchPath, unwatched } from "./support";
+import { unwatched } from "./jobControl";
+import { cancelAtStep, exportText, failureOf, scratchPath } from "./support";
 
 let site, folder, files;
 beforeEach(async () => {

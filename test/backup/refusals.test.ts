@@ -2,7 +2,8 @@ import fc from "fast-check";
 import { BACKUP_LIMITS } from "@/services/backup/format";
 import { restoreBackup } from "@/services/backup/restore";
 import { openTestSite } from "../support/testSite";
-import { allRows, exportText, failureOf, restoreText, unwatched } from "./support";
+import { unwatched } from "./jobControl";
+import { allRows, exportText, failureOf, restoreText } from "./support";
 import { openVariedSite } from "./variedSite";
 
 let backup, site, before;

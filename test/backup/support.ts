@@ -6,14 +6,13 @@ import { exportBackup } from "@/services/backup/export";
 import { restoreBackup } from "@/services/backup/restore";
 import { describeFailure } from "@/services/failures";
 import { inputFileAt, nodeFiles } from "../support/nodeFiles";
+import { unwatched } from "./jobControl";
 
 const root = mkdtempSync(join(tmpdir(), "priwit-"));
 afterAll(() => rmSync(root, { recursive: true }));
 
 /** A path in a new folder, which is deleted after the test file. */
 export const scratchPath = (name) => join(mkdtempSync(join(root, "case-")), name);
-
-export const unwatched = () => ({ signal: new AbortController().signal, onProgress() {} });
 
 /** Taps Cancel when progress is reported for the given time. */
 export function cancelAtStep(step) {
