@@ -9,6 +9,8 @@ import { usePrinter } from "@/hooks/printer";
 import { useSavePreferences, useSite } from "@/hooks/site";
 import { useTariffs } from "@/hooks/tariffs";
 import { useWording } from "@/hooks/wording";
+import { BackupGroup } from "../backup/BackupGroup";
+import { EraseGroup } from "../backup/EraseGroup";
 import { LanguageChoices } from "../forms/LanguageChoices";
 import { FailureBanner } from "../ui/Banner";
 import { MenuGroup, MenuRow, SwitchRow } from "../ui/Menu";
@@ -61,6 +63,8 @@ export function SettingsScreen() {
           onChange={(keepAwake) => preferences.run({ keepAwake })}
         />
       </MenuGroup>
+      <BackupGroup />
+      <EraseGroup />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useWording } from "@/hooks/wording";
 import { translator } from "@/i18n/translate";
 import { DEFAULT_TICKET_PREFIX, type Language } from "@/rules/site";
 import { useSetupDraft } from "@/store/setupDraft";
+import { RestoreButton } from "../backup/RestoreButton";
 import { LanguageChoices } from "../forms/LanguageChoices";
 import { SiteFields, useSiteForm } from "../forms/SiteFields";
 import { Button } from "../ui/Button";
@@ -28,6 +29,7 @@ export function SiteStep() {
   const footer = (
     <>
       <Button variant="main" label={t("common.continue")} onPress={next} />
+      <RestoreButton />
     </>
   );
   return (
