@@ -29,6 +29,8 @@ export default {
     // The template and the libraries ask for these; the app uses none of them.
     blockedPermissions: named(
       "ACCESS_FINE_LOCATION",
+      "BLUETOOTH_ADMIN",
+      "BLUETOOTH_SCAN",
       "RECORD_AUDIO",
       "READ_EXTERNAL_STORAGE",
       "WRITE_EXTERNAL_STORAGE",

@@ -14,6 +14,8 @@ export default {
   content: { relative: true, files: ["./app/**/*.tsx", "./src/components/**/*.{ts,tsx}"] },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module types
   presets: [require("nativewind/preset")],
+  // Colours follow the phone through the media query below. On "media", NativeWind throws in dev.
+  darkMode: "class",
   theme: {
     colors: {
       transparent: "transparent",

@@ -2,6 +2,7 @@
   color-scheme: light dark;
   --gap: 16px;
   --phone-width: 360px;
+  --phone-height: min(760px, 100dvh - 2 * var(--gap));
   --left: max(var(--gap), 50vw - 540px);
 }
 body {
@@ -18,7 +19,7 @@ body > div:not([id]):not(:empty) {
   left: var(--left);
   display: flex;
   width: var(--phone-width);
-  height: min(760px, 100dvh - 2 * var(--gap));
+  height: var(--phone-height);
   overflow: hidden;
   border-radius: 20px;
   outline: 1px solid var(--hairline);

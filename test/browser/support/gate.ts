@@ -29,6 +29,8 @@ export function gateOn(page, language = "en") {
     dialog: page.getByRole("dialog"),
     /** Newest first. */
     slips: page.getByTestId("slip"),
+    phoneActivity: page.getByTestId("phone-activity"),
+    diskFull: workbench.getByLabel("Disk full"),
 
     /** A fresh install, at OPENING_TIME. */
     async install({ at = OPENING_TIME, task = null } = {}) {
@@ -75,6 +77,46 @@ export function gateOn(page, language = "en") {
       const ticket = workbench.getByRole("listitem").filter({ hasText: plate });
       await ticket.getByRole("button", { name: "Scan this ticket" }).first().click();
       await expect(gate.heading(plate)).toBeVisible();
+    },
+
+    /** From nothing to Session detail, for B1234XY that has been parked this long. */
+    async returnAfter(minutes) {
+      await gate.open();
+      await gate.checkIn("B1234XY");
+      await gate.moveClock(minutes);
+      await gate.scan("B1234XY");
+    },
+
+    async collect() {
+      await gate.button(t("session.collect")).click();
+      await expect(gate.group(t("session.change"))).toBeVisible();
+    },
+
+    /** Fills fields by their labels. */
+    async fill(values) {
+      for (const [label, value] of Object.entries(values)) await gate.field(label).fill(value);
+    },
+
+    async editTariff(name, values) {
+      await gate.tab(t("common.tabSettings"));
+      await gate.row(t("settings.tariffs")).click();
+      await gate.row(name).click();
+      await gate.fill(values);
+      await gate.button(t("common.save")).click();
+      await expect(gate.heading(t("settings.tariffs"))).toBeVisible();
+      await gate.button(t("common.back")).click();
+    },
+
+    setCamera: (label) => workbench.getByLabel("Camera source").selectOption({ label }),
+
+    /** Gives a function that returns the SQL run since it was last called. */
+    async recordSql() {
+      const log = await page.evaluateHandle(() => {
+        const statements = [];
+        addEventListener("workbench:sql", ({ detail }) => statements.push(detail));
+        return statements;
+      });
+      return () => log.evaluate((statements) => statements.splice(0));
     },
 
     async openParked(plate) {
