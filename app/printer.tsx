@@ -1,16 +1,14 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
-import Printer from "lucide-react-native/icons/printer";
-import { View } from "react-native";
 import { DeviceList } from "@/components/printing/DeviceList";
-import { PairingHelp } from "@/components/printing/PairingHelp";
+import { PairingActions, PairingHelp } from "@/components/printing/PairingHelp";
 import { PaperOptions } from "@/components/printing/PaperOptions";
 import { PrinterTrouble } from "@/components/printing/PrinterTrouble";
+import { SetupActions } from "@/components/printing/SetupActions";
 import { TestVerdictDialog } from "@/components/printing/TestVerdictDialog";
-import { FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { useGoBack } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
-import { usePrinterStatus, useSavePrinter } from "@/hooks/printer";
+import { useSavePrinter } from "@/hooks/printer";
 import { usePrinterDraft, useTestPrint } from "@/hooks/printerDraft";
 import { usePairing } from "@/hooks/printerPairing";
 import { useWording } from "@/hooks/wording";
@@ -25,8 +23,8 @@ export default function PrinterSetupScreen() {
 
   const pairing = usePairing();
   const devices = pairing.devices ?? [];
+  const needsPairing = pairing.devices?.length === 0;
   const { draft, pick, edit } = usePrinterDraft(devices);
-  const isPrinting = usePrinterStatus() === "printing";
   const test = useTestPrint();
   const save = useSavePrinter();
 
@@ -39,33 +37,24 @@ export default function PrinterSetupScreen() {
   return (
     <Screen
       title={t("printing.setupTitle")}
-      subtitle={t("printing.setupSubtitle")}
+      subtitle={t(isFirstRun ? "printing.setupStep" : "printing.setupSubtitle")}
       onBack={isFirstRun ? undefined : goBack}
       action={isFirstRun && <Button variant="pill" label={t("common.skip")} onPress={leave} />}
       footer={
-        draft && (
-          <>
-            <FailureBanner error={save.error} />
-            <View className="flex-row gap-2">
-              <Button
-                icon={Printer}
-                label={t(isPrinting ? "printing.printingStatus" : "printing.testPrint")}
-                disabled={isPrinting}
-                onPress={() => test.print(draft)}
-                className="flex-1 rounded-card"
-              />
-              <Button
-                variant="main"
-                label={t("common.save")}
-                onPress={() => save.run(draft, leave)}
-                className="flex-1"
-              />
-            </View>
-          </>
+        needsPairing ? (
+          <PairingActions pairing={pairing} />
+        ) : (
+          draft && (
+            <SetupActions
+              error={save.error}
+              onTest={() => test.print(draft)}
+              onSave={() => save.run(draft, leave)}
+            />
+          )
         )
       }
     >
-      {pairing.devices?.length === 0 && <PairingHelp pairing={pairing} />}
+      {needsPairing && <PairingHelp pairing={pairing} />}
       {devices.length > 0 && (
         <>
           <PrinterTrouble settings={draft} />

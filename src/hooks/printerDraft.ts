@@ -37,7 +37,8 @@ export function useTestPrint() {
     print: (settings: PrinterSettings) =>
       start({
         key: "test",
-        describe: ({ t }) => t("printing.slipFailed", { title: t("printing.testPrint") }),
+        describe: ({ t }) => t("printing.testFailed"),
+        fixIsOnScreen: true,
         async send() {
           await spooler.print(() => testSlip(settings.paperWidth, words), settings);
           setTested(settings);

@@ -1,10 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import type { Permission } from "@/services/permission";
 import type { PrintFailure } from "@/services/printing/failure";
 import { useOnReturnToApp } from "./appState";
 import { useDevices } from "./devices";
-import { useSpooler } from "./printer";
+import { usePrinterStatus, useSpooler } from "./printer";
 
 /** The paired devices, or what stands in the way of listing them, and the ways to clear it. */
 export function usePairing() {
@@ -22,6 +22,12 @@ export function usePairing() {
     gcTime: 0,
   });
   useOnReturnToApp(refetch);
+
+  // Quick settings can turn Bluetooth off without the attendant ever leaving the app.
+  const isOff = usePrinterStatus() === "bluetoothOff";
+  useEffect(() => {
+    if (isOff) void refetch();
+  }, [isOff, refetch]);
 
   function checkAgain() {
     void refetch();

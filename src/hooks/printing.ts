@@ -21,6 +21,7 @@ export function usePrinting() {
   return useMemo(() => {
     const jobFor = ({ id, plate }: Session, kind: SlipKind): SlipJob => ({
       key: `${kind} ${id}`,
+      followsSave: true,
       describe: ({ t }) => t(`printing.${kind}Failed`, { plate }),
       async send(isReprint) {
         dropFailedTickets([id]);

@@ -8,61 +8,72 @@ import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Notice } from "../ui/Notice";
 
-/** The next step towards a list of printers: permission, then Bluetooth, then pairing. */
+/** Explains the next step towards a list of printers: permission, then Bluetooth, then pairing. */
 export function PairingHelp({ pairing }: { pairing: Pairing }) {
   const { t } = useWording();
-  const { bluetooth, phone } = useDevices();
-
-  if (pairing.problem === "noPermission") {
-    return (
-      <>
-        {pairing.refusal && (
-          <Banner
-            tone="danger"
-            title={t("printing.noPermissionCause")}
-            detail={t("printing.refusedHint")}
-          >
-            <Button label={t("common.openSettings")} onPress={phone.openAppSettings} />
-          </Banner>
-        )}
-        <Notice
-          icon={Bluetooth}
-          title={t("printing.permissionTitle")}
-          hint={t("printing.permissionHint")}
-        >
-          {pairing.refusal === "blocked" ? (
-            <Button label={t("printing.checkAgain")} onPress={pairing.askPermission} />
-          ) : (
-            <Button variant="main" label={t("printing.allow")} onPress={pairing.askPermission} />
+  const { phone } = useDevices();
+  switch (pairing.problem) {
+    case "noPermission":
+      return (
+        <>
+          {pairing.refusal && (
+            <Banner
+              tone="danger"
+              title={t("printing.noPermissionCause")}
+              detail={t("printing.refusedHint")}
+            >
+              <Button label={t("common.openSettings")} onPress={phone.openAppSettings} />
+            </Banner>
           )}
-        </Notice>
-      </>
-    );
+          <Notice
+            icon={Bluetooth}
+            title={t("printing.permissionTitle")}
+            hint={t("printing.permissionHint")}
+          />
+        </>
+      );
+    case "bluetoothOff":
+      return (
+        <Notice
+          icon={BluetoothOff}
+          tone="caution"
+          title={t("printing.bluetoothOffCause")}
+          hint={t("printing.bluetoothHint")}
+        />
+      );
+    default:
+      return (
+        <Notice
+          icon={Printer}
+          title={t("printing.nonePairedTitle")}
+          hint={t("printing.nonePairedHint")}
+        />
+      );
   }
-  if (pairing.problem === "bluetoothOff") {
-    return (
-      <Notice
-        icon={BluetoothOff}
-        tone="caution"
-        title={t("printing.bluetoothOffCause")}
-        hint={t("printing.bluetoothHint")}
-      >
-        <Button variant="main" label={t("printing.turnOn")} onPress={pairing.turnOn} />
-      </Notice>
-    );
+}
+
+export function PairingActions({ pairing }: { pairing: Pairing }) {
+  const { t } = useWording();
+  const { bluetooth } = useDevices();
+  switch (pairing.problem) {
+    case "noPermission":
+      return pairing.refusal === "blocked" ? (
+        <Button label={t("printing.checkAgain")} onPress={pairing.askPermission} />
+      ) : (
+        <Button variant="main" label={t("printing.allow")} onPress={pairing.askPermission} />
+      );
+    case "bluetoothOff":
+      return <Button variant="main" label={t("printing.turnOn")} onPress={pairing.turnOn} />;
+    default:
+      return (
+        <>
+          <Button label={t("printing.checkAgain")} onPress={pairing.checkAgain} />
+          <Button
+            variant="main"
+            label={t("printing.bluetoothSettings")}
+            onPress={bluetooth.openBluetoothSettings}
+          />
+        </>
+      );
   }
-  return (
-    <Notice
-      icon={Printer}
-      title={t("printing.nonePairedTitle")}
-      hint={t("printing.nonePairedHint")}
-    >
-      <Button
-        variant="main"
-        label={t("printing.bluetoothSettings")}
-        onPress={bluetooth.openBluetoothSettings}
-      />
-      <Button label={t("printing.checkAgain")} onPress={pairing.checkAgain} />
-    </Notice>
-  );
 }

@@ -49,17 +49,21 @@ export function PaperOptions({ settings, onChange }: PaperOptionsProps) {
   const change = (changes: Partial<PrinterSettings>) => onChange({ ...settings, ...changes });
   return (
     <>
-      <Choices
-        captioned
-        columns={2}
-        label={t("printing.paperWidth")}
-        options={PAPER_WIDTHS.map((width) => ({
-          value: width,
-          label: t("printing.millimetres", { width }),
-        }))}
-        value={settings.paperWidth}
-        onChange={(paperWidth) => change({ paperWidth })}
-      />
+      <View className="gap-2">
+        <Text variant="caption" tone="quiet" className="px-1 pt-1">
+          {t("printing.paperWidth")}
+        </Text>
+        <Choices
+          columns={2}
+          label={t("printing.paperWidth")}
+          options={PAPER_WIDTHS.map((width) => ({
+            value: width,
+            label: t("printing.millimetres", { width }),
+          }))}
+          value={settings.paperWidth}
+          onChange={(paperWidth) => change({ paperWidth })}
+        />
+      </View>
       <MenuGroup caption={t("printing.tuning")}>
         <FeedRow lines={settings.feedLines} onChange={(feedLines) => change({ feedLines })} />
         <SwitchRow

@@ -39,6 +39,7 @@ export const printing = {
   severalNotPrinted: { en: "%{total} saved, not printed", id: "%{total} belum dicetak" },
   reprint: { en: "Reprint", id: "Cetak ulang" },
   reprintFor: { en: "Reprint %{plate}", id: "Cetak ulang %{plate}" },
+  sent: { en: "Sent", id: "Dikirim" },
   dismiss: { en: "Dismiss", id: "Abaikan" },
   dismissAll: { en: "Dismiss all", id: "Abaikan semua" },
   failedTitle: { en: "Tickets not printed", id: "Karcis belum dicetak" },
@@ -56,6 +57,7 @@ export const printing = {
 
   setupTitle: { en: "Printer setup", id: "Atur printer" },
   setupSubtitle: { en: "Bluetooth thermal printer", id: "Printer termal Bluetooth" },
+  setupStep: { en: "Step 3 of 3 · Your printer", id: "Langkah 3 dari 3 · Printer Anda" },
   permissionTitle: { en: "Allow Nearby devices", id: "Izinkan Perangkat di sekitar" },
   permissionHint: {
     en: "Android asks for this before an app can use Bluetooth. Priwit uses it only to reach your printer, never for your location.",
@@ -83,8 +85,8 @@ export const printing = {
   paperWidth: { en: "Paper width", id: "Lebar kertas" },
   millimetres: { en: "%{width} mm", id: "%{width} mm" },
   tuning: { en: "For this printer", id: "Untuk printer ini" },
-  qrAsImage: { en: "Print QR as a picture", id: "Cetak QR sebagai gambar" },
-  qrAsImageHint: { en: "Slower. For a missing QR", id: "Jika QR tidak tercetak" },
+  qrAsImage: { en: "Print QR as a picture", id: "QR sebagai gambar" },
+  qrAsImageHint: { en: "If tickets have no QR", id: "Jika QR tidak tercetak" },
   cut: { en: "Cut the paper", id: "Potong kertas" },
   cutHint: { en: "Only if it has a cutter", id: "Hanya jika ada pemotong" },
   feed: { en: "Feed after a slip", id: "Jarak sobek" },
@@ -96,6 +98,7 @@ export const printing = {
   feedMore: { en: "Feed more", id: "Tambah jarak" },
 
   testPrint: { en: "Test print", id: "Tes cetak" },
+  testFailed: { en: "No test print", id: "Tes cetak gagal" },
   testTitle: { en: "Look at the slip", id: "Lihat hasil cetaknya" },
   rulerQuestion: { en: "How does the ruler look?", id: "Bagaimana penggarisnya?" },
   rulerFits: { en: "Fills one line", id: "Pas satu baris" },
