@@ -6,7 +6,7 @@ import { VIRTUAL_DEVICE as DEVICE } from "../../dev/printer/virtualLink";
 import { openGate, settle } from "../printing/gate";
 import { createNativeBluetooth } from "./bluetoothModule";
 
-const ADAPTER = resolve(".cache/android/bluetooth.cjs");
+const ADAPTER = resolve(".cache/node/bluetoothAdapter.cjs");
 const EVERY_BYTE = Array.from({ length: 256 }, (_, byte) => byte);
 
 // Bundled with both libraries' Android JavaScript, so only their native modules are stood in for.
