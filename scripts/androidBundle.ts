@@ -2,7 +2,7 @@ import { readFileSync, statSync } from "node:fs";
 import path from "node:path";
 import { expo } from "./expo";
 
-const OUTPUT = ".cache/android";
+const OUTPUT = ".cache/bundle";
 
 export interface AndroidBundle {
   bytecodePath: string;

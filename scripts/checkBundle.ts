@@ -5,7 +5,8 @@ import { exportAndroid } from "./androidBundle";
 const REQUIRED = [
   "/src/device/bluetooth.ts",
   "/node_modules/react-native-bluetooth-classic/",
-  "/node_modules/@point-of-sale/receipt-printer-encoder/",
+  // Its browser build needs ImageData, and would crash the app at start.
+  "/node_modules/@point-of-sale/receipt-printer-encoder/dist/receipt-printer-encoder.mjs",
   "/src/device/camera.tsx",
   "/src/device/sqlite.ts",
   "/src/device/files.ts",

@@ -1,29 +1,18 @@
+// Expo comes first: NativeWind must not load before React Native is set up.
 import { registerRootComponent } from "expo";
-import { QueryClientProvider } from "@tanstack/react-query";
 import { ExpoRoot } from "expo-router";
-import { PrintingProvider } from "@/components/printing/PrintingProvider";
-import { Boot } from "@/components/shell/Boot";
-import { createQueryClient } from "@/hooks/core";
-import { DevicesContext, type Devices } from "@/hooks/devices";
+import { Providers } from "@/components/shell/Providers";
+import type { Devices } from "@/hooks/devices";
 import "./theme/global.css";
 
 const routes = require.context("../app");
-const queryClient = createQueryClient();
-
-function App({ devices }: { devices: Devices }) {
-  return (
-    <DevicesContext value={devices}>
-      <QueryClientProvider client={queryClient}>
-        <Boot>
-          <PrintingProvider>
-            <ExpoRoot context={routes} />
-          </PrintingProvider>
-        </Boot>
-      </QueryClientProvider>
-    </DevicesContext>
-  );
-}
 
 export function startApp(devices: Devices): void {
-  registerRootComponent(() => <App devices={devices} />);
+  registerRootComponent(function App() {
+    return (
+      <Providers devices={devices}>
+        <ExpoRoot context={routes} />
+      </Providers>
+    );
+  });
 }

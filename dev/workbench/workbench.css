@@ -22,11 +22,16 @@ body > div:not([id]):not(:empty) {
   height: var(--phone-height);
   overflow: hidden;
   border-radius: 20px;
-  outline: 1px solid var(--hairline);
+  outline: 1px solid var(--edge);
   transform: translateZ(0);
 }
 #root {
   background: var(--canvas);
+}
+
+/* Android detaches the tabs behind the front one; a browser would leave them focusable. */
+#root div[aria-hidden="true"] {
+  visibility: hidden;
 }
 
 #workbench,
@@ -102,7 +107,7 @@ body > div:not([id]):not(:empty) {
   flex-grow: 1;
   min-height: 36px;
   padding: 0 8px;
-  border: 1px solid var(--hairline);
+  border: 1px solid var(--edge);
   border-radius: 8px;
   background: var(--panel);
 }

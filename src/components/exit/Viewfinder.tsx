@@ -19,7 +19,7 @@ export function Viewfinder({ onFailure }: { onFailure(): void }) {
     <View
       role="group"
       aria-label={t("exit.camera")}
-      className="mx-4 flex-1 overflow-hidden rounded-hero border border-hairline bg-night"
+      className="mx-4 flex-1 overflow-hidden rounded-hero border border-edge bg-night"
     >
       {inFront && <Scanner torch={torch} onScan={onScan} onFailure={onFailure} />}
       <View className="pointer-events-none absolute inset-0 items-center justify-center">

@@ -52,7 +52,7 @@ export function Key({ label, children, onPress, onHold, onRelease, shaded, wide 
       >
         <View
           className={classes(
-            "flex-1 items-center justify-center rounded-pill border border-hairline",
+            "flex-1 items-center justify-center rounded-pill border border-edge",
             shaded ? "bg-raised" : "bg-panel",
             down && "bg-accent",
           )}

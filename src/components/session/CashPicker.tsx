@@ -30,7 +30,7 @@ export function CashPicker({ cash: { fee, typed, setTyped, received, problem } }
           onChangeText={setTyped}
           className={classes(
             "w-32 grow rounded-control border px-3 focus:border-ink",
-            problem ? "border-danger" : "border-hairline",
+            problem ? "border-danger" : "border-edge",
           )}
         />
       </Choices>

@@ -48,7 +48,7 @@ export function SettledSession({ session, justPaid }: { session: PaidSession; ju
       )}
       <Panel role="group" aria-label={t("session.payment")} className="py-3">
         <FeeLines quote={settledQuote(session)} />
-        <View className="my-2 h-px bg-hairline" />
+        <View className="my-2 h-px bg-edge" />
         <AmountLine label={t("session.total")} amount={money(session.fee)} />
         <AmountLine label={t("session.cash")} amount={money(session.amountReceived)} />
         {!justPaid && <AmountLine label={t("session.change")} amount={change} />}

@@ -22,7 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useWording();
   const current = state.routes[state.index]?.name;
   return (
-    <View className="border-t border-hairline bg-canvas" style={{ paddingBottom: insets.bottom }}>
+    <View className="border-t border-edge bg-canvas" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-content flex-row self-center">
         {TABS.map(({ route, label, icon }) => {
           const selected = route === current;

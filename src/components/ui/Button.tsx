@@ -11,9 +11,9 @@ const look = cva(
     variants: {
       variant: {
         main: "min-h-14 rounded-card bg-accent active:opacity-70",
-        plain: "border border-hairline bg-panel active:bg-raised",
+        plain: "border border-edge bg-panel active:bg-raised",
         danger: "bg-danger-wash active:opacity-70",
-        pill: "rounded-full border border-hairline bg-panel px-4 active:bg-raised",
+        pill: "rounded-full border border-edge bg-panel px-4 active:bg-raised",
         link: "active:opacity-50",
       },
     },

@@ -62,7 +62,7 @@ export function Choices<Value>({
                 "min-h-12 min-w-12 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-control border active:opacity-70",
                 columns ? "px-1" : "px-2.5",
                 dense && "flex-col gap-0",
-                chosen ? "border-ink bg-ink" : "border-hairline bg-panel",
+                chosen ? "border-ink bg-ink" : "border-edge bg-panel",
                 disabled && !chosen && "opacity-50",
               )}
             >

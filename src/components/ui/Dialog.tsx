@@ -28,7 +28,7 @@ export function Dialog({ title, onClose, children, actions }: DialogProps) {
           className="flex-1 justify-center p-4"
           style={{ marginTop: insets.top, marginBottom: insets.bottom }}
         >
-          <View className="w-full max-w-md shrink gap-3 self-center rounded-hero border border-hairline bg-canvas p-4">
+          <View className="w-full max-w-md shrink gap-3 self-center rounded-hero border border-edge bg-canvas p-4">
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3">
               <Text role="heading" variant="title">
                 {title}

@@ -15,7 +15,7 @@ export function MenuGroup({ caption, children }: { caption?: string; children: R
           {caption}
         </Text>
       )}
-      <View className="gap-px overflow-hidden rounded-card border border-hairline bg-hairline">
+      <View className="gap-px overflow-hidden rounded-card border border-edge bg-edge">
         {children}
       </View>
     </View>

@@ -4,7 +4,7 @@ import { classes } from "./classes";
 export function Panel({ className, ...props }: ViewProps) {
   return (
     <View
-      className={classes("rounded-card border border-hairline bg-panel p-4", className)}
+      className={classes("rounded-card border border-edge bg-panel p-4", className)}
       {...props}
     />
   );

@@ -23,7 +23,7 @@ export function RoundButton({ icon, label, onPress, tone, bare, disabled }: Roun
       onPress={() => onPress()}
       className={classes(
         "h-12 w-12 items-center justify-center rounded-full active:opacity-50",
-        !bare && "border border-hairline bg-panel",
+        !bare && "border border-edge bg-panel",
         disabled && "opacity-50",
       )}
     >

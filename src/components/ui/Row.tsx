@@ -38,7 +38,7 @@ export function Row({
       role="button"
       onPress={() => onPress()}
       className={classes(
-        "flex-row items-center gap-3 rounded-card border border-hairline bg-panel p-3 active:bg-raised",
+        "flex-row items-center gap-3 rounded-card border border-edge bg-panel p-3 active:bg-raised",
         className,
       )}
       {...props}

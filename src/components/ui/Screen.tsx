@@ -39,7 +39,7 @@ export function Screen({ children, footer, fill, inTabs, ...header }: ScreenProp
             {children}
           </ScrollView>
         )}
-        {footer ? <View className="gap-2 border-t border-hairline px-4 py-2">{footer}</View> : null}
+        {footer ? <View className="gap-2 border-t border-edge px-4 py-2">{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
   );

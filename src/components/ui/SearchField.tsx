@@ -24,7 +24,7 @@ export function SearchField({ label, ...input }: SearchFieldProps) {
         placeholder={label}
         enterKeyHint="search"
         maxLength={LONGEST_SEARCH}
-        className="rounded-control border border-hairline bg-panel px-11 focus:border-ink"
+        className="rounded-control border border-edge bg-panel px-11 focus:border-ink"
         {...input}
       />
       <View className="pointer-events-none absolute left-3.5">

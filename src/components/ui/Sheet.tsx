@@ -49,7 +49,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         >
           <BottomSheetScrollView>
             <View
-              className="w-full max-w-content self-center rounded-t-sheet border border-b-0 border-hairline bg-canvas"
+              className="w-full max-w-content self-center rounded-t-sheet border border-b-0 border-edge bg-canvas"
               style={{ paddingBottom: insets.bottom }}
             >
               <View className="gap-3 p-4">

@@ -48,7 +48,7 @@ export function TextField({ label, hint, error, unit, className, ...input }: Tex
           textAlignVertical={input.multiline ? "top" : "center"}
           className={classes(
             "rounded-control border bg-panel px-3 py-3 focus:border-ink",
-            error ? "border-danger" : "border-hairline",
+            error ? "border-danger" : "border-edge",
             input.multiline && "min-h-20",
             unit && "pr-12",
           )}
