@@ -2,7 +2,7 @@ import { addDays } from "date-fns/addDays";
 import { lastDayOfMonth } from "date-fns/lastDayOfMonth";
 import { startOfDay } from "date-fns/startOfDay";
 import { startOfMonth } from "date-fns/startOfMonth";
-import { isPaid, type Session } from "./session";
+import type { Session } from "./session";
 import { toStamp } from "./time";
 
 /** From one local midnight up to, but not including, a later one, both as stored times. */
@@ -42,7 +42,7 @@ export const withLastDay = (range: ReportRange, day: Date): ReportRange =>
   rangeOfDays(day < firstDay(range) ? day : firstDay(range), day);
 
 /** What a session adds to the range's revenue, or null when it was not paid in the range. */
-export const revenueIn = (range: ReportRange, session: Session): number | null =>
-  isPaid(session) && session.exitAt >= range.start && session.exitAt < range.end
-    ? session.fee
-    : null;
+export const revenueIn = (
+  range: ReportRange,
+  { exitAt, fee }: Pick<Session, "exitAt" | "fee">,
+): number | null => (exitAt !== null && exitAt >= range.start && exitAt < range.end ? fee : null);

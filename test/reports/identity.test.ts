@@ -53,6 +53,8 @@ async function play(site, stays, dayAt) {
   return sessions;
 }
 
+const codeOf = (session) => session.ticketCode;
+
 async function readEveryPage(orm, filter, limit) {
   const listed = [];
   for (let page; page?.length !== 0;) {
@@ -60,7 +62,12 @@ async function readEveryPage(orm, filter, limit) {
     listed.push(...page);
   }
   const walked = [];
-  await walkReportSessions(orm, filter, limit, async (page) => void walked.push(...page));
+  await walkReportSessions(
+    orm,
+    filter,
+    limit,
+    async (page) => void walked.push(...page.map(codeOf)),
+  );
   return { listed, walked, counted: await countReportSessions(orm, filter) };
 }
 
@@ -105,7 +112,7 @@ test.each(WEEKS)("reports add up in %s, in month index %i", async (zone, month, 
         .filter(({ entryAt, exitAt, voidedAt }) => [entryAt, exitAt, voidedAt].some(inRange))
         .sort((a, b) => (a.entryAt + a.ticketCode < b.entryAt + b.ticketCode ? -1 : 1));
       expect(await db.read((orm) => readEveryPage(orm, days(first, last), limit))).toEqual({
-        walked: expected,
+        walked: expected.map(codeOf),
         listed: [...expected].reverse(),
         counted: expected.length,
       });

@@ -13,8 +13,8 @@ const exported = workbookExports();
 const ENGLISH = wordingFor({ language: "en", currency: "IDR" });
 const SESSIONS_XML = "xl/worksheets/sheet1.xml";
 
-/** The reader gives a cell's clock time as if it were UTC. Excel, too, rounds it to the second. */
-const clockTime = (date) => new Date(Math.round(date / 1000) * 1000).toISOString().slice(0, 19);
+/** The reader gives a cell's clock time as if it were UTC. */
+const clockTime = (date) => date.toISOString().slice(0, 19);
 
 async function busySite(sessions = 900) {
   const site = await openTestSite();

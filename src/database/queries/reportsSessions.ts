@@ -4,10 +4,16 @@ import type { Session } from "@/rules/session";
 import type { Orm } from "../connection";
 import { sessions, tariffs } from "../schema";
 import { enteredBefore, paidIn, voidedIn, within } from "./reportsTotals";
-import { selectSessions } from "./sessions";
+import { selectSessions, sessionColumns } from "./sessions";
 
 // A report lists the sessions that entered in its range, and those carried over into it. They are
 // read apart, because "entered or paid or voided" in one filter scans the whole table.
+
+const { id, tariffSnapshot, ticketPrinted, receiptPrinted, createdAt, updatedAt, ...stayColumns } =
+  sessionColumns;
+
+/** A session without the fields that no export shows, which are most of its bytes. */
+export type Stay = Pick<Session, keyof typeof stayColumns>;
 
 export interface PageRequest {
   /** The last session of the page before. */
@@ -31,11 +37,7 @@ const beyond = (comparison: "<" | ">", after: PageRequest["after"]) =>
   after &&
   sql`(${sessions.entryAt}, ${sessions.ticketCode}) ${sql.raw(comparison)} (${after.entryAt}, ${after.ticketCode})`;
 
-const readInOrder = (orm: Orm, order: typeof asc, limit: number, where: SQL | undefined) =>
-  selectSessions(orm)
-    .where(where)
-    .orderBy(order(sessions.entryAt), order(sessions.ticketCode))
-    .limit(limit);
+const byEntry = (order: typeof asc) => [order(sessions.entryAt), order(sessions.ticketCode)];
 
 /** One page of a report's sessions, latest entry first. */
 export async function listReportSessions(
@@ -43,13 +45,19 @@ export async function listReportSessions(
   filter: ReportFilter,
   { after, limit }: PageRequest,
 ): Promise<Session[]> {
+  const read = (count: number, where: SQL | undefined) =>
+    selectSessions(orm)
+      .where(where)
+      .orderBy(...byEntry(desc))
+      .limit(count);
+
   const { start, end } = filter.range;
   const older = beyond("<", after);
   const inRange = and(gte(sessions.entryAt, start), older ?? lt(sessions.entryAt, end));
-  const entered = await readInOrder(orm, desc, limit, and(ofType(filter.tariffId), inRange));
+  const entered = await read(limit, and(ofType(filter.tariffId), inRange));
   const room = limit - entered.length;
   if (room === 0) return entered;
-  return [...entered, ...(await readInOrder(orm, desc, room, and(carriedOver(filter), older)))];
+  return [...entered, ...(await read(room, and(carriedOver(filter), older)))];
 }
 
 /** Hands `take` all of a report's sessions, earliest entry first, `limit` at a time. */
@@ -57,12 +65,17 @@ export async function walkReportSessions(
   orm: Orm,
   filter: ReportFilter,
   limit: number,
-  take: (page: Session[]) => Promise<void>,
+  take: (page: Stay[]) => Promise<void>,
 ): Promise<void> {
   async function walk(where: (later: SQL | undefined) => SQL | undefined): Promise<void> {
-    let page: Session[] = [];
+    let page: Stay[] = [];
     do {
-      page = await readInOrder(orm, asc, limit, where(beyond(">", page.at(-1))));
+      page = await orm
+        .select(stayColumns)
+        .from(sessions)
+        .where(where(beyond(">", page.at(-1))))
+        .orderBy(...byEntry(asc))
+        .limit(limit);
       await take(page);
     } while (page.length === limit);
   }

@@ -28,10 +28,11 @@ export const voidedIn = (range: ReportRange) =>
 /** The plus keeps SQLite from searching by entry time, which would walk all earlier history. */
 export const enteredBefore = (moment: string): SQL => sql`+${sessions.entryAt} < ${moment}`;
 
-const ofThisType = (aggregate: SQL, conditions: (SQL | undefined)[]) =>
-  sql<number>`(select ${aggregate} from ${sessions} where ${and(eq(sessions.tariffId, tariffs.id), ...conditions)})`;
+const ofThisType = <Value>(aggregate: SQL, conditions: (SQL | undefined)[]) =>
+  sql<Value>`(select ${aggregate} from ${sessions} where ${and(eq(sessions.tariffId, tariffs.id), ...conditions)})`;
 
-const countOf = (...conditions: (SQL | undefined)[]) => ofThisType(sql`count(*)`, conditions);
+const countOf = (...conditions: (SQL | undefined)[]) =>
+  ofThisType<number>(sql`count(*)`, conditions);
 
 function parkedAt(moment: string): SQL<number> {
   const hadEntered = enteredBefore(moment);
@@ -40,21 +41,27 @@ function parkedAt(moment: string): SQL<number> {
     + ${countOf(inState("void"), gte(sessions.voidedAt, moment), hadEntered)}`;
 }
 
+/** The number of payments and their sum as a pair, so that SQLite passes over them once. */
+const takings = (range: ReportRange) =>
+  ofThisType(sql`json_array(count(*), coalesce(sum(${sessions.fee}), 0))`, [paidIn(range)]).mapWith(
+    (pair: string): [number, number] => JSON.parse(pair),
+  );
+
 export async function totalsByType(
   orm: Orm,
   { range, tariffId }: ReportFilter,
 ): Promise<TypeTotals[]> {
-  return orm
+  const rows = await orm
     .select({
       tariffId: tariffs.id,
       name: tariffs.name,
       vehiclesIn: countOf(within(sessions.entryAt, range)),
-      vehiclesOut: countOf(paidIn(range)),
       stillParked: parkedAt(range.end),
       voided: countOf(voidedIn(range)),
-      revenue: ofThisType(sql`coalesce(sum(${sessions.fee}), 0)`, [paidIn(range)]),
+      paid: takings(range),
     })
     .from(tariffs)
     .where(tariffId ? eq(tariffs.id, tariffId) : undefined)
     .orderBy(tariffs.sortOrder);
+  return rows.map(({ paid: [vehiclesOut, revenue], ...row }) => ({ ...row, vehiclesOut, revenue }));
 }

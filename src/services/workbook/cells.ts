@@ -15,11 +15,14 @@ export type CellKind = keyof ReturnType<typeof numberFormats>;
 
 const DAY_MS = 86_400_000;
 const DAYS_FROM_1900_TO_1970 = 25_569;
+const STEPS_PER_DAY = 1e7;
 
 /** Excel has no time zones: it counts the days since 1900 on the local clock. */
 export function timeCell(moment: Date | string): number {
   const date = new Date(moment);
-  return (date.getTime() - date.getTimezoneOffset() * 60_000) / DAY_MS + DAYS_FROM_1900_TO_1970;
+  const days = (date.getTime() - date.getTimezoneOffset() * 60_000) / DAY_MS;
+  // Rounded up by under 9 ms, so that a reader that cuts off fractions never shows 14:19 for 14:20.
+  return Math.ceil((days + DAYS_FROM_1900_TO_1970) * STEPS_PER_DAY) / STEPS_PER_DAY;
 }
 
 // What XML forbids or would alter, and an underscore that Excel would take for one of its escapes.

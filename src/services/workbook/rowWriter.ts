@@ -7,15 +7,19 @@ const MODEL_ROW = /<row r="2".*?<\/row>/;
 const MODEL_CELL = /<c r="([A-Z]+)2"( s="\d+")/g;
 
 // A small hash table and little searching: rows repeat so much that more buys almost nothing.
-const QUICK = { level: 1, mem: 4 } as const;
+const QUICK = { level: 2, mem: 4 } as const;
 
 const escapeXml = (text: string) => text.replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
+// Codes, plates and states are single words, which need neither escapes nor their spaces kept.
+const textXml = (text: string) =>
+  /^[A-Za-z\d-]*$/.test(text)
+    ? `<t>${text}</t>`
+    : `<t xml:space="preserve">${escapeXml(textCell(text))}</t>`;
+
 /** An inline string is never read as a formula or a number. */
 const cellContent = (value: string | number) =>
-  typeof value === "number"
-    ? `><v>${value}</v>`
-    : ` t="inlineStr"><is><t xml:space="preserve">${escapeXml(textCell(value))}</t></is>`;
+  typeof value === "number" ? `><v>${value}</v>` : ` t="inlineStr"><is>${textXml(value)}</is>`;
 
 /** Has exceljs write the workbook with one model row, which shows where rows go and their styles. */
 async function takeApart(sheet: Worksheet, rowCount: number) {

@@ -1,7 +1,7 @@
+import type { Stay } from "@/database/queries/reportsSessions";
 import type { Wording } from "@/i18n/wording";
 import { stayMinutes } from "@/rules/fee";
 import { revenueIn } from "@/rules/reportRange";
-import type { Session } from "@/rules/session";
 import type { Report } from "../reports/report";
 import { timeCell, type CellKind, type CellValue } from "./cells";
 
@@ -10,7 +10,7 @@ export interface SheetColumn {
   kind: CellKind;
   /** In characters. */
   width: number;
-  read(session: Session): CellValue;
+  read(stay: Stay): CellValue;
 }
 
 const column = (
@@ -22,7 +22,7 @@ const column = (
 
 const timeOrEmpty = (stamp: string | null) => (stamp ? timeCell(stamp) : null);
 
-const minutesStayed = ({ entryAt, exitAt }: Session) =>
+const minutesStayed = ({ entryAt, exitAt }: Stay) =>
   exitAt ? stayMinutes(new Date(entryAt), new Date(exitAt)) : null;
 
 export function sessionColumns({ range, byType }: Report, { t }: Wording): SheetColumn[] {
@@ -31,19 +31,19 @@ export function sessionColumns({ range, byType }: Report, { t }: Wording): Sheet
   const states = { parked: t("common.parked"), paid: t("common.paid"), void: t("common.void") };
   const yes = t("reports.yes");
   return [
-    column(t("reports.ticketCode"), "text", 20, (session) => session.ticketCode),
-    column(t("reports.plate"), "text", 16, (session) => session.plate),
-    column(t("reports.type"), "text", 20, (session) => typeNames.get(session.tariffId) ?? null),
-    column(t("reports.state"), "text", 12, (session) => states[session.state]),
-    column(t("reports.entryAt"), "time", 18, (session) => timeCell(session.entryAt)),
-    column(t("reports.exitAt"), "time", 18, (session) => timeOrEmpty(session.exitAt)),
+    column(t("reports.ticketCode"), "text", 20, (stay) => stay.ticketCode),
+    column(t("reports.plate"), "text", 16, (stay) => stay.plate),
+    column(t("reports.type"), "text", 20, (stay) => typeNames.get(stay.tariffId) ?? null),
+    column(t("reports.state"), "text", 12, (stay) => states[stay.state]),
+    column(t("reports.entryAt"), "time", 18, (stay) => timeCell(stay.entryAt)),
+    column(t("reports.exitAt"), "time", 18, (stay) => timeOrEmpty(stay.exitAt)),
     column(t("reports.minutes"), "count", 12, minutesStayed),
-    column(t("reports.revenue"), "money", 17, (session) => revenueIn(range, session)),
-    column(t("reports.fee"), "money", 17, (session) => session.fee),
-    column(t("reports.received"), "money", 17, (session) => session.amountReceived),
-    column(t("reports.lostTicket"), "text", 16, (session) => (session.lostTicket ? yes : null)),
-    column(t("reports.note"), "text", 30, (session) => session.note),
-    column(t("reports.voidedAt"), "time", 18, (session) => timeOrEmpty(session.voidedAt)),
-    column(t("reports.voidReason"), "text", 30, (session) => session.voidReason),
+    column(t("reports.revenue"), "money", 17, (stay) => revenueIn(range, stay)),
+    column(t("reports.fee"), "money", 17, (stay) => stay.fee),
+    column(t("reports.received"), "money", 17, (stay) => stay.amountReceived),
+    column(t("reports.lostTicket"), "text", 16, (stay) => (stay.lostTicket ? yes : null)),
+    column(t("reports.note"), "text", 30, (stay) => stay.note),
+    column(t("reports.voidedAt"), "time", 18, (stay) => timeOrEmpty(stay.voidedAt)),
+    column(t("reports.voidReason"), "text", 30, (stay) => stay.voidReason),
   ];
 }
