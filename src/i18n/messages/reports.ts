@@ -6,7 +6,7 @@ export const reports = {
   today: { en: "Today", id: "Hari ini" },
   yesterday: { en: "Yesterday", id: "Kemarin" },
   thisMonth: { en: "This month", id: "Bulan ini" },
-  custom: { en: "Custom", id: "Pilih" },
+  custom: { en: "Custom", id: "Pilih tanggal" },
   from: { en: "From", id: "Dari" },
   to: { en: "To", id: "Sampai" },
   type: { en: "Vehicle type", id: "Jenis kendaraan" },
@@ -17,6 +17,7 @@ export const reports = {
   stillParked: { en: "Still parked", id: "Masih terparkir" },
   voided: { en: "Voided", id: "Dibatalkan" },
   revenue: { en: "Revenue", id: "Pendapatan" },
+  revenuePerType: { en: "Revenue per type", id: "Pendapatan per jenis" },
   sessions: { en: "Sessions", id: "Daftar parkir" },
   emptyTitle: { en: "No sessions in this period", id: "Tidak ada parkir pada periode ini" },
   emptyHint: {
@@ -24,8 +25,8 @@ export const reports = {
     id: "Pilih tanggal atau jenis kendaraan lain.",
   },
 
-  printSummary: { en: "Print summary", id: "Cetak ringkasan" },
-  summary: { en: "Summary", id: "Ringkasan" },
+  printSummary: { en: "Print summary", id: "Cetak rekap" },
+  summary: { en: "Summary", id: "Rekap" },
   printedAt: { en: "Printed", id: "Dicetak" },
 
   exportExcel: { en: "Export Excel", id: "Ekspor Excel" },
