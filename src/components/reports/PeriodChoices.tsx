@@ -53,8 +53,8 @@ interface PeriodChoicesProps {
 
 export function PeriodChoices({ period, range, onChange }: PeriodChoicesProps) {
   const { t } = useWording();
-  const chosen = typeof period === "string" ? period : "custom";
-  const options: Choice<RangePreset | "custom">[] = [
+  const chosen: RangePreset | "custom" = typeof period === "string" ? period : "custom";
+  const options: Choice<typeof chosen>[] = [
     ...RANGE_PRESETS.map((value) => ({ value, label: t(`reports.${value}`) })),
     // A fourth word would not fit the row on a small phone.
     { value: "custom", label: "", icon: CalendarDays, accessibleName: t("reports.custom") },
