@@ -75,10 +75,14 @@ export type Restore = ReturnType<typeof useRestoreBackup>;
 export function useEraseAllData() {
   const core = useCore();
   const { files } = useDevices();
+  const { t } = useWording();
   return useMutation({
     mutationFn: () => eraseAllData(core, files),
-    // A toast may name a plate, or offer to print a ticket that is gone.
-    onSuccess: hideToast,
+    onSuccess({ scrubbed }) {
+      // An earlier toast may name a plate, or offer to print a ticket that is gone.
+      hideToast();
+      if (!scrubbed) showToast({ tone: "caution", title: t("backup.notScrubbed") });
+    },
     onSettled: useRefreshAll(SITE_KEY),
   });
 }

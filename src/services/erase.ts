@@ -1,13 +1,14 @@
 import { emptyAllTables } from "@/database/queries/backupImport";
-import { WordedError } from "@/i18n/wording";
 import type { Core } from "./core";
 import type { Files } from "./files";
 
-export async function eraseAllData(core: Core, files: Files): Promise<void> {
+/** Once the rows are gone it no longer fails: it says whether their traces went too. */
+export async function eraseAllData(core: Core, files: Files): Promise<{ scrubbed: boolean }> {
   // Files go first: on a full phone that makes room for the transaction.
   await files.clearExports();
   await core.db.rewrite(emptyAllTables);
-  await core.db.scrub().catch(() => {
-    throw new WordedError(({ t }) => t("backup.notScrubbed"));
-  });
+  return core.db.scrub().then(
+    () => ({ scrubbed: true }),
+    () => ({ scrubbed: false }),
+  );
 }

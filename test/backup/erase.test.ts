@@ -6,7 +6,7 @@ import { setUpSite } from "@/services/site";
 import { addSampleSessions } from "../../dev/sample/sampleSessions";
 import { nodeFiles } from "../support/nodeFiles";
 import { PROFILE } from "../support/testSite";
-import { allRows, exportText, failureOf, scratchPath } from "./support";
+import { allRows, exportText, scratchPath } from "./support";
 import { openVariedSite } from "./variedSite";
 
 const NOTHING = { sites: [], tariffs: [], printers: [], sessions: [], auditEntries: [] };
@@ -43,13 +43,13 @@ test("no plate can be read from the database file or its log", async () => {
   }
   expect(readablePlates()).toEqual(plates);
 
-  await eraseAllData(site.core, files);
+  expect(await eraseAllData(site.core, files)).toEqual({ scrubbed: true });
 
   expect(readablePlates()).toEqual([]);
 });
 
 test("a failure after the rows are gone does not claim that nothing changed", async () => {
   jest.spyOn(site.core.db, "scrub").mockRejectedValue(new Error("database or disk is full"));
-  expect(await failureOf(eraseAllData(site.core, files))).toMatch("deleted, but traces may remain");
+  expect(await eraseAllData(site.core, files)).toEqual({ scrubbed: false });
   expect(allRows(site)).toEqual(NOTHING);
 });

@@ -64,3 +64,9 @@ test("a full disk is named, and leaves no file and no date", async () => {
   expect(await failureOf(exportText(site, { files: full }))).toMatch("storage is full");
   expect([readdirSync(folder), files.shared, await lastBackupAt()]).toEqual([[], [], null]);
 });
+
+test("a file that was shared is not called failed when its date cannot be stored", async () => {
+  site.sqlite.pragma("query_only = ON");
+  await exportText(site, { files });
+  expect([files.shared.length, await lastBackupAt()]).toEqual([1, null]);
+});

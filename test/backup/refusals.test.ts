@@ -41,16 +41,19 @@ test.each([
   ["lacks its “printers” part", (data) => (data.printers = null)],
   ["missing or invalid “site.currency”", (data) => (data.site.currency = "XXX")],
   ["no active tariff", (data) => data.tariffs.forEach((tariff) => (tariff.active = false))],
-  ["Ticket no. 3 in the file is not a record", (data) => (data.sessions[2] = null)],
+  ["Entry 3 of the file's tickets is not a record", (data) => (data.sessions[2] = null)],
   [
-    "Ticket no. 4 in the file repeats the ticket code PK-260312-0001",
+    "Entry 4 of the file's tickets repeats the ticket code PK-260312-0001",
     set("sessions", 4, { ticketCode: "PK-260312-0001" }),
   ],
-  ["Tariff no. 4 in the file repeats the id", (data) => data.tariffs.push(data.tariffs[0])],
-  ["Ticket no. 3 in the file refers to a tariff", (data) => data.tariffs.pop()],
-  ["History entry no. 2 in the file refers to a ticket", (data) => data.sessions.splice(1, 1)],
-  ["Ticket no. 2 in the file has values that contradict", set("sessions", 2, { fee: null })],
-  ["Printer no. 1 in the file has values that contradict", set("printers", 1, { paperWidth: 58 })],
+  ["Entry 4 of the file's tariffs repeats the id", (data) => data.tariffs.push(data.tariffs[0])],
+  ["Entry 3 of the file's tickets refers to a tariff", (data) => data.tariffs.pop()],
+  ["Entry 2 of the file's history refers to a ticket", (data) => data.sessions.splice(1, 1)],
+  ["Entry 2 of the file's tickets has values that contradict", set("sessions", 2, { fee: null })],
+  [
+    "Entry 1 of the file's printers has values that contradict",
+    set("printers", 1, { paperWidth: 58 }),
+  ],
   ["invalid “nextPeriodMinutes”", set("tariffs", 2, { nextPeriodMinutes: 0 })],
   ["invalid “plate”", set("sessions", 2, { plate: "B1'; DROP" })],
   ["invalid “ticketCode”", set("sessions", 2, { ticketCode: "PK-0002" })],
@@ -78,6 +81,7 @@ test("a later format is named as such when its version comes last", async () => 
 test.each([
   ["a workbook", Buffer.from("504b030414000000", "hex")],
   ["a photo", Buffer.from("ffd8ffe000104a46", "hex")],
+  ["UTF-16 text", Buffer.from('\ufeff{"schemaVersion":1}', "utf16le")],
   ["plain text", "Setoran hari ini: 450.000"],
   ["a JSON list", "[1, 2, 3]"],
   ["other JSON", '{"name": "priwit"}'],
@@ -117,8 +121,9 @@ test("a list that appears twice is not merged", async () => {
 
 test.each([
   ["larger than the 4 GB", BACKUP_LIMITS.fileBytes + 1, "", " ", 0],
-  ["record larger than 64 KB", BACKUP_LIMITS.fileBytes, '{"sessions":[{"note":"', "x", 3],
+  ["record larger than 64 KB", BACKUP_LIMITS.fileBytes, '{"sessions":[{"note":"', "x", 4],
   ["record larger than 64 KB", BACKUP_LIMITS.fileBytes, '{"sessions":[[', "1,", 3],
+  ["record larger than 64 KB", BACKUP_LIMITS.fileBytes, '{"site":[', "1,", 3],
   ["nested more than 8 levels", BACKUP_LIMITS.fileBytes, '{"sessions":', "[", 2],
 ])("a file with no end is refused at once: %s", async (cause, size, start, filler, reads) => {
   const read = jest.fn(async () => Buffer.alloc(65_536, filler));
@@ -126,5 +131,5 @@ test.each([
   const file = { size, open: async () => ({ read, close: async () => undefined }) };
 
   expect(await failureOf(restoreBackup(site.core, { file, confirm }, unwatched()))).toMatch(cause);
-  expect(read.mock.calls.length).toBeLessThanOrEqual(reads + 1);
+  expect(read.mock.calls.length).toBeLessThanOrEqual(reads);
 });

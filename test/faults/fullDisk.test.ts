@@ -3,6 +3,7 @@ import { correctSession, undoPayment } from "@/services/corrections";
 import { eraseAllData } from "@/services/erase";
 import { voidSession } from "@/services/exit";
 import { savePrinter } from "@/services/printing/savePrinter";
+import { printSessionSlip } from "@/services/printing/sessionSlips";
 import { savePreferences, saveSiteProfile, setUpSite } from "@/services/site";
 import { addTariff, editTariff, removeTariff, setTariffActive } from "@/services/tariffs";
 import { addSampleSessions } from "../../dev/sample/sampleSessions";
@@ -17,22 +18,26 @@ const WRITES = /^\s*(insert|update|delete|with incoming|commit)/;
 let backup;
 beforeAll(async () => (backup = await exportText(await openVariedSite())));
 
-/** Fails each writing statement of `work` in turn, until it has none left and succeeds. */
-async function expectEveryFailureToBeHarmless(site, work, sqliteRollsBack) {
-  const { driver, sqlite } = site;
-  const before = allRows(site);
+/** The disk takes `room` more writing statements, and is full after that. */
+function limitDisk({ driver, sqlite }, sqliteRollsBack) {
+  const disk = { room: 0 };
   const { query } = driver;
-  let room;
   driver.query = async (sql, params) => {
-    if (!WRITES.test(sql) || room-- > 0) return query(sql, params);
+    if (!WRITES.test(sql) || disk.room-- > 0) return query(sql, params);
     if (sqliteRollsBack) sqlite.exec("rollback");
     throw new Error("Error code 13: database or disk is full");
   };
+  return disk;
+}
 
+/** Fails each writing statement of `work` in turn, until it has none left and succeeds. */
+async function expectEveryFailureToBeHarmless(site, work, sqliteRollsBack) {
+  const before = allRows(site);
+  const disk = limitDisk(site, sqliteRollsBack);
   for (let statement = 0; ; statement++) {
-    room = statement;
+    disk.room = statement;
     const message = await failureOf(work(site));
-    if (room >= 0) {
+    if (disk.room >= 0) {
       expect(statement).toBeGreaterThanOrEqual(2);
       expect(allRows(site)).not.toEqual(before);
       return;
@@ -77,6 +82,22 @@ describe.each([
     const setUp = ({ core }) => setUpSite(core, { profile: PROFILE, language: "id", tariffs });
     await expectEveryFailureToBeHarmless(await openEmptyCore(), setUp, rollsBack);
   });
+});
+
+test("on a full disk a first ticket still prints, but a reprint is refused unsent", async () => {
+  const site = await openTestSite();
+  const request = { sessionId: (await site.park()).id, kind: "ticket" };
+  const before = allRows(site);
+  const sent = [];
+  const spooler = { print: async (draft) => void sent.push(await draft()) };
+  const print = (isReprint) => printSessionSlip(site.core, spooler, { ...request, isReprint });
+  limitDisk(site, true);
+
+  await print(false);
+  expect(await failureOf(print(true))).toMatch(STORAGE_FULL);
+
+  expect(sent).toHaveLength(1);
+  expect(allRows(site)).toEqual(before);
 });
 
 describe("when SQLite itself runs out of pages", () => {

@@ -17,7 +17,7 @@ const importing = {
   replaceTitle: { en: "Replace all data?", id: "Ganti semua data?" },
   restoreTitle: { en: "Restore this backup?", id: "Pulihkan cadangan ini?" },
   replaceHint: {
-    en: "Anything that is not in the backup will be lost.",
+    en: "Anything not in the backup will be lost.",
     id: "Data yang tidak ada di cadangan akan hilang.",
   },
   inFile: { en: "Backup of %{at}", id: "Cadangan %{at}" },
@@ -40,12 +40,21 @@ const importing = {
 
 const recordNames = {
   header: { en: "The file", id: "Berkas ini" },
-  tariffs: { en: "Tariff no. %{number} in the file", id: "Tarif ke-%{number} di berkas" },
-  printers: { en: "Printer no. %{number} in the file", id: "Printer ke-%{number} di berkas" },
-  sessions: { en: "Ticket no. %{number} in the file", id: "Karcis ke-%{number} di berkas" },
+  tariffs: {
+    en: "Entry %{number} of the file's tariffs",
+    id: "Entri ke-%{number} pada daftar tarif",
+  },
+  printers: {
+    en: "Entry %{number} of the file's printers",
+    id: "Entri ke-%{number} pada daftar printer",
+  },
+  sessions: {
+    en: "Entry %{number} of the file's tickets",
+    id: "Entri ke-%{number} pada daftar karcis",
+  },
   auditEntries: {
-    en: "History entry no. %{number} in the file",
-    id: "Riwayat ke-%{number} di berkas",
+    en: "Entry %{number} of the file's history",
+    id: "Entri ke-%{number} pada riwayat",
   },
 } as const;
 
@@ -91,7 +100,7 @@ const refusals = {
     en: "This backup has its “%{part}” part twice.",
     id: "Bagian “%{part}” muncul dua kali di cadangan ini.",
   },
-  notRecord: { en: "%{record} is not a record.", id: "%{record} bukan entri data." },
+  notRecord: { en: "%{record} is not a record.", id: "%{record} tidak berisi data." },
   invalidField: {
     en: "%{record} has a missing or invalid “%{field}”.",
     id: "%{record} tidak memuat “%{field}” yang sah.",

@@ -79,5 +79,8 @@ export async function exportBackup(
     }),
   );
   await backup.share("application/json");
-  await core.db.write((orm) => updateSite(orm, { lastBackupAt: exportedAt }));
+  // The file is out, and must not be called failed for want of its date.
+  await core.db
+    .write((orm) => updateSite(orm, { lastBackupAt: exportedAt }))
+    .catch(() => undefined);
 }

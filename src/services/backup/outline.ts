@@ -38,7 +38,8 @@ export function followOutline() {
 
       if (depth > BACKUP_LIMITS.nesting) throw pastLimit("nesting");
       if (offset - recordStart > BACKUP_LIMITS.recordBytes) throw pastLimit("recordBytes");
-      if (depth <= 2) {
+      // A header value is one record, and a list has one for each item.
+      if (depth <= (part && !isList(part) ? 1 : 2)) {
         recordStart = offset;
         unfinishedBytes = 0;
       }
