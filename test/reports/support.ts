@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { strFromU8, unzipSync } from "fflate";
 import { presetRange } from "@/rules/reportRange";
 import { exportWorkbook, WORKBOOK_TYPE } from "@/services/workbook/exportWorkbook";
+import { unwatched } from "../backup/jobControl";
 import { nodeFiles } from "../support/nodeFiles";
 import { readWorkbook } from "./readWorkbook";
 
@@ -21,8 +22,7 @@ export function workbookExports() {
   const files = nodeFiles(folder);
 
   async function run(core, filter = filterFor(core), control = {}) {
-    const idle = { signal: new AbortController().signal, onProgress() {} };
-    const file = await exportWorkbook(core, files, filter, { ...idle, ...control });
+    const file = await exportWorkbook(core, files, filter, { ...unwatched(), ...control });
     await file.share(WORKBOOK_TYPE);
     const { path } = files.shared.at(-1);
     const parts = unzipSync(readFileSync(path));
