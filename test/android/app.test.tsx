@@ -67,14 +67,14 @@ test("the whole job runs on React Native's own components and NativeWind's nativ
 
   minutes = 150;
   await press("On site", "tab");
-  expect(screen.getByRole("button", { name: /B1234XY.*Rp.4\.000/ })).toBeVisible();
+  expect(await screen.findByRole("button", { name: "B1234XY" })).toHaveTextContent(/Rp 4\.000/);
   await press("Exit", "tab");
   fireEvent(screen.UNSAFE_getByProps({ barcodeScannerEnabled: true }), "barcodeScanned", {
     nativeEvent: { type: "qr", data: scanSlip(ticket)[0] },
   });
   await press("More actions");
   await press(/Show QR/);
-  await press("Close");
+  await press("Done");
   await press("5.000", "radio");
   await press("Collect & print receipt");
   await waitFor(() => expect(slipText(printer.slips()[1]).join()).toMatch(/Change +Rp 1\.000/));

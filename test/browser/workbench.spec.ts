@@ -80,7 +80,7 @@ test.describe("npm run dev", () => {
     await gate.scan("B1234XY");
     await gate.button("More actions").click();
     await gate.row("Show QR").click();
-    await gate.button("Done").or(gate.button("Close")).click();
+    await gate.button("Done").click();
     await gate.collect();
     await gate.button("Next vehicle").click();
     await gate.editTariff("Car", { "First fee": "6000" });

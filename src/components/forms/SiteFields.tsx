@@ -1,4 +1,4 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { Controller, useForm, type Control } from "react-hook-form";
 import { View } from "react-native";
 import { useWording } from "@/hooks/wording";
@@ -10,7 +10,7 @@ import { Choices } from "../ui/Choices";
 import { FormField } from "../ui/FormField";
 import { Text } from "../ui/Text";
 
-const resolver = valibotResolver(siteProfileSchema);
+const resolver = standardSchemaResolver(siteProfileSchema);
 const CURRENCY_CHOICES = CURRENCY_CODES.map((code) => ({ value: code, label: code }));
 
 export const useSiteForm = ({ name, footerText, currency, ticketPrefix }: SiteProfile) =>

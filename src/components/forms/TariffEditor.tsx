@@ -1,4 +1,4 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useWording } from "@/hooks/wording";
@@ -12,7 +12,7 @@ import { ExampleFees } from "./ExampleFees";
 import { FormScreen, type FormOutcome } from "./FormScreen";
 import { RateFields } from "./RateFields";
 
-const resolver = valibotResolver(typedTariffSchema);
+const resolver = standardSchemaResolver(typedTariffSchema);
 
 const asTyped = (terms: TariffTerms): TypedTariff => ({
   name: terms.name,

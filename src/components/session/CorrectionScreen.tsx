@@ -1,4 +1,4 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { Controller, useForm } from "react-hook-form";
 import { date, object } from "valibot";
 import { useCorrectSession } from "@/hooks/sessions";
@@ -13,9 +13,13 @@ import { CODE_INPUT } from "../ui/TextField";
 import { TypeChips } from "../vehicle/TypeChips";
 import { EntryTimeField } from "./EntryTimeField";
 
-const resolver = valibotResolver(object({ ...vehicleSchema.entries, entryAt: date() }), undefined, {
-  raw: true,
-});
+const resolver = standardSchemaResolver(
+  object({ ...vehicleSchema.entries, entryAt: date() }),
+  undefined,
+  {
+    raw: true,
+  },
+);
 
 export function CorrectionScreen({ session }: { session: Session }) {
   const { t } = useWording();

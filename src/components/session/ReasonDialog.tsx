@@ -1,4 +1,4 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm, useWatch } from "react-hook-form";
 import { object } from "valibot";
 import { useWording } from "@/hooks/wording";
@@ -8,7 +8,7 @@ import { Choices } from "../ui/Choices";
 import { ConfirmDialog, type ConfirmDialogProps } from "../ui/ConfirmDialog";
 import { FormField } from "../ui/FormField";
 
-const resolver = valibotResolver(object({ reason: reasonSchema }));
+const resolver = standardSchemaResolver(object({ reason: reasonSchema }));
 
 interface ReasonDialogProps extends Omit<ConfirmDialogProps, "onConfirm"> {
   commonReasons: string[];
