@@ -18,7 +18,14 @@ const devices: Devices = {
   openSqlite: openBrowserSqlite,
   now: movableClock.now,
   randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
-  bluetooth: printer.link,
+  bluetooth: {
+    ...printer.link,
+    write(address, bytes) {
+      // For the screen benchmark to time.
+      dispatchEvent(new CustomEvent("workbench:print", { detail: bytes }));
+      return printer.link.write(address, bytes);
+    },
+  },
   camera: workbenchCamera,
   files: browserFiles,
   phone: browserPhone,

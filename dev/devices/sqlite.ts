@@ -11,7 +11,7 @@ export async function openBrowserSqlite(): Promise<SqliteDriver> {
     ...driver,
     async query(sql, params) {
       if (sql === "commit" && useDiskFull.getState()) throw new Error("database or disk is full");
-      // For the browser tests and the screen benchmark to count.
+      // For the browser tests to count.
       dispatchEvent(new CustomEvent("workbench:sql", { detail: sql }));
       return driver.query(sql, params);
     },
