@@ -16,7 +16,7 @@ const SESSIONS_XML = "xl/worksheets/sheet1.xml";
 /** The reader gives a cell's clock time as if it were UTC. */
 const clockTime = (date) => date.toISOString().slice(0, 19);
 
-async function busySite(sessions = 900) {
+async function busySite(sessions = 2100) {
   const site = await openTestSite();
   await addSampleSessions(site.core, { sessions, parked: 40, seed: 7 });
   return site;
@@ -130,7 +130,7 @@ test("a check-in during the export waits, and is in neither sheet", async () => 
   const { core, park } = await busySite();
   const progress = [];
   let arrival;
-  const { sessions, figure } = await exported.run(core, filterFor(core), {
+  const { sessions, figure } = await exported.run(core, filterFor(core, "thisMonth"), {
     onProgress(fraction) {
       progress.push(fraction);
       arrival ??= park("LATE1");
@@ -138,7 +138,7 @@ test("a check-in during the export waits, and is in neither sheet", async () => 
   });
 
   expect((await arrival).plate).toBe("LATE1");
-  expect([sessions.length, figure("Vehicles in")]).toEqual([900, 900]);
+  expect([sessions.length, figure("Vehicles in")]).toEqual([2100, 2100]);
   expect(new Set(progress).size).toBeGreaterThan(3);
   expect(progress).toEqual([...progress].sort());
   expect(progress.at(-1)).toBe(1);

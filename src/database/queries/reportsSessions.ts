@@ -4,16 +4,35 @@ import type { Session } from "@/rules/session";
 import type { Orm } from "../connection";
 import { sessions, tariffs } from "../schema";
 import { enteredBefore, paidIn, voidedIn, within } from "./reportsTotals";
-import { selectSessions, sessionColumns } from "./sessions";
+import { selectSessions } from "./sessions";
 
 // A report lists the sessions that entered in its range, and those carried over into it. They are
 // read apart, because "entered or paid or voided" in one filter scans the whole table.
 
-const { id, tariffSnapshot, ticketPrinted, receiptPrinted, createdAt, updatedAt, ...stayColumns } =
-  sessionColumns;
+const STAY_FIELDS = [
+  "ticketCode",
+  "plate",
+  "tariffId",
+  "note",
+  "entryAt",
+  "exitAt",
+  "state",
+  "fee",
+  "amountReceived",
+  "voidReason",
+  "voidedAt",
+] as const;
 
 /** A session without the fields that no export shows, which are most of its bytes. */
-export type Stay = Pick<Session, keyof typeof stayColumns>;
+export type Stay = Pick<Session, (typeof STAY_FIELDS)[number] | "lostTicket">;
+
+// One JSON text for a row costs much less to fetch and map than twelve values.
+const stayAsJson = sql
+  .raw(
+    `json_object(${STAY_FIELDS.map((field) => `'${field}', ${field}`).join()},
+    'lostTicket', json(iif(lostTicket, 'true', 'false')))`,
+  )
+  .mapWith((json: string): Stay => JSON.parse(json));
 
 export interface PageRequest {
   /** The last session of the page before. */
@@ -70,12 +89,13 @@ export async function walkReportSessions(
   async function walk(where: (later: SQL | undefined) => SQL | undefined): Promise<void> {
     let page: Stay[] = [];
     do {
-      page = await orm
-        .select(stayColumns)
+      const rows = await orm
+        .select({ stay: stayAsJson })
         .from(sessions)
         .where(where(beyond(">", page.at(-1))))
         .orderBy(...byEntry(asc))
         .limit(limit);
+      page = rows.map(({ stay }) => stay);
       await take(page);
     } while (page.length === limit);
   }

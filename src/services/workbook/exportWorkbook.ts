@@ -16,7 +16,7 @@ export const WORKBOOK_TYPE = "application/vnd.openxmlformats-officedocument.spre
 
 /** Excel's last row, less the header. */
 const MAX_SESSIONS = 1_048_575;
-const PAGE = 250;
+const PAGE = 1000;
 
 const fileName = (range: ReportRange) =>
   `priwit-${writeDays(range, (day) => lightFormat(day, "yyyy-MM-dd")).join("_")}.xlsx`;
