@@ -116,7 +116,7 @@ test("a refused file or a full disk is named, and nothing changes", async ({ pag
     await gate.dialog.getByRole("button", { name: "Close" }).click();
   }
 
-  await gate.workbench.getByLabel("Disk full").check();
+  await gate.diskFull.check();
   await importBackup(page, gate, backup);
   await gate.button("Replace all data").click();
   await expect(gate.dialog).toContainText("storage is full");
