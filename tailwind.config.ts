@@ -16,6 +16,8 @@ export default {
   presets: [require("nativewind/preset")],
   // Colours follow the phone through the media query below. On "media", NativeWind throws in dev.
   darkMode: "class",
+  // Otherwise a browser resolves fifty unused variables on every element.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: "transparent",

@@ -1,6 +1,6 @@
 import { v7 } from "uuid";
 import type { Orm } from "@/database/connection";
-import { highestSequence } from "@/database/queries/sessions";
+import { nextSequence } from "@/database/queries/sessions";
 import { requireSite, updateSite } from "@/database/queries/site";
 import { listTariffs } from "@/database/queries/tariffs";
 import * as tables from "@/database/schema";
@@ -61,10 +61,7 @@ function ticketCounter(orm: Orm, site: Site) {
       const day = ticketDay(entry);
       if (day !== counter.seqDay) {
         counter.seqDay = day;
-        counter.nextSeq = Math.max(
-          site.seqDay === day ? site.nextSeq : 1,
-          (await highestSequence(orm, day)) + 1,
-        );
+        counter.nextSeq = await nextSequence(orm, site, day);
       }
       return formatTicketCode(site.ticketPrefix, day, counter.nextSeq++);
     },

@@ -29,8 +29,9 @@ body > div:not([id]):not(:empty) {
   background: var(--canvas);
 }
 
-/* Android detaches the tabs behind the front one; a browser would leave them focusable. */
-#root div[aria-hidden="true"] {
+/* As on Android, a screen behind the front one takes no focus and keeps its size. */
+#root div:is([aria-hidden="true"], [style*="display: none"]) {
+  display: flex !important;
   visibility: hidden;
 }
 

@@ -1,4 +1,5 @@
 import { useRef, useState } from "react";
+import { useStore } from "zustand";
 import { plateProblem } from "@/rules/plate";
 import type { CheckInRequest, CheckInWarnings } from "@/services/checkIn";
 import { DOUBLE_TAP_MS } from "./core";
@@ -22,7 +23,10 @@ export function useCheckInForm() {
   );
   const lastSave = useRef(-Infinity);
   const tariffId = (tariffs.find((tariff) => tariff.id === chosenId) ?? tariffs[0])?.id ?? "";
-  if (savedEmpty && plate.text !== "") setSavedEmpty(false);
+  const problem = useStore(plate.store, (typed) =>
+    typed || savedEmpty ? plateProblem(typed) : null,
+  );
+  if (savedEmpty && problem !== "plateEmpty") setSavedEmpty(false);
 
   function submit(request: CheckInRequest) {
     setHeld(null);
@@ -32,22 +36,22 @@ export function useCheckInForm() {
       phone.hapticTick();
       lastSave.current = performance.now();
       // Keys pressed while the save was under way belong to the next vehicle.
-      const typed = plate.actions.read();
-      if (typed.startsWith(request.plate)) plate.actions.write(typed.slice(request.plate.length));
-      plate.actions.focus();
+      const typed = plate.read();
+      if (typed.startsWith(request.plate)) plate.write(typed.slice(request.plate.length));
+      plate.focus();
       setNote("");
     });
   }
 
   function save() {
-    const typed = plate.actions.read();
+    const typed = plate.read();
     if (!plateProblem(typed)) submit({ plate: typed, tariffId, note });
     else if (performance.now() - lastSave.current > DOUBLE_TAP_MS) setSavedEmpty(true);
   }
 
   return {
     plate,
-    plateProblem: plate.text !== "" || savedEmpty ? plateProblem(plate.text) : null,
+    problem,
     note,
     setNote,
     tariffs,

@@ -1,4 +1,5 @@
-import { useNavigation } from "expo-router";
+// The hook of that name in expo-router itself redraws its caller on every navigation.
+import { useNavigation } from "expo-router/react-navigation";
 import { useCallback, useSyncExternalStore } from "react";
 import { useDevices } from "./devices";
 

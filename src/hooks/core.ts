@@ -1,13 +1,5 @@
-import {
-  QueryClient,
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type QueryKey,
-  type UseQueryOptions,
-} from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
-import { useRef } from "react";
+import { QueryClient, useQueryClient, type QueryKey } from "@tanstack/react-query";
+import { useRef, useState } from "react";
 import type { Core } from "@/services/core";
 import { createProvided } from "./provided";
 
@@ -24,11 +16,6 @@ export const createQueryClient = () =>
     },
   });
 
-/** A read that sleeps while its screen is hidden, and catches up when the screen returns. */
-export function useScreenQuery<Data>(options: UseQueryOptions<Data>) {
-  return useQuery({ ...options, subscribed: useIsFocused() });
-}
-
 /**
  * Runs a service that writes, then refreshes the reads under `stale`. A tap that arrives while
  * it runs is dropped, so a double tap writes once.
@@ -40,19 +27,23 @@ export function useWrite<Input, Result>(
   const core = useCore();
   const client = useQueryClient();
   const running = useRef(false);
-  const { mutateAsync, error, reset, isSuccess } = useMutation({
-    mutationFn: (input: Input) => service(core, input),
-    onSettled() {
-      running.current = false;
-      for (const queryKey of stale) void client.invalidateQueries({ queryKey });
-    },
-  });
+  // Not useMutation, which would also redraw the screen while the write is under way.
+  const [error, setError] = useState<unknown>(null);
+  const [done, setDone] = useState(false);
 
   function run(input: Input, onSuccess?: (result: Result) => void): void {
     if (running.current) return;
     running.current = true;
-    // A failure reaches the screen as `error`.
-    mutateAsync(input).then(onSuccess, () => undefined);
+    void service(core, input)
+      .then((result) => {
+        setError(null);
+        setDone(true);
+        onSuccess?.(result);
+      }, setError)
+      .finally(() => {
+        running.current = false;
+        for (const queryKey of stale) void client.invalidateQueries({ queryKey });
+      });
   }
-  return { run, error, done: isSuccess, clearError: reset };
+  return { run, error, done, clearError: () => setError(null) };
 }

@@ -1,36 +1,31 @@
-import { useMemo, useRef, useState } from "react";
+import { createRef, useState } from "react";
 import type { TextInput } from "react-native";
+import { createStore, useStore } from "zustand";
 
-/** Text that the keypad, a hardware keyboard and paste all write into one field. */
-export function useKeypadText() {
-  const [text, setText] = useState("");
-  // Keys can arrive faster than renders, so the newest text is also kept outside them.
-  const latest = useRef(text);
-  const ref = useRef<TextInput>(null);
-
-  const actions = useMemo(() => {
-    const write = (next: string) => {
-      latest.current = next;
-      setText(next);
-    };
-    return {
-      write,
-      read: () => latest.current,
-      append: (character: string) => write(latest.current + character),
-      erase: () => write([...latest.current].slice(0, -1).join("")),
-      clear: () => write(""),
-      focus: () => ref.current?.focus(),
-      blur: () => ref.current?.blur(),
-    };
-  }, []);
-
-  // inputMode "none" keeps the system keyboard down.
+function createKeypad() {
+  // Outside React: keys can arrive faster than renders, and a key should redraw only its field.
+  const store = createStore(() => "");
+  const input = createRef<TextInput>();
+  const write = (text: string) => store.setState(text);
   return {
-    text,
-    actions,
-    inputProps: { ref, value: text, inputMode: "none", onChangeText: actions.write } as const,
+    store,
+    input,
+    write,
+    read: store.getState,
+    append: (character: string) => write(store.getState() + character),
+    erase: () => write([...store.getState()].slice(0, -1).join("")),
+    clear: () => write(""),
+    focus: () => input.current?.focus(),
+    blur: () => input.current?.blur(),
   };
 }
 
-export type KeypadText = ReturnType<typeof useKeypadText>;
-export type KeypadActions = KeypadText["actions"];
+export type KeypadText = ReturnType<typeof createKeypad>;
+
+/** Text that the keypad, a hardware keyboard and paste all write into one field. */
+export const useKeypadText = (): KeypadText => useState(createKeypad)[0];
+
+/** Props for that field. An input mode of "none" keeps the system keyboard down. */
+export function useKeypadInput({ store, input, write }: KeypadText) {
+  return { ref: input, value: useStore(store), inputMode: "none", onChangeText: write } as const;
+}

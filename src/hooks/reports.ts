@@ -1,12 +1,12 @@
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 import { listReportSessions, type PageRequest } from "@/database/queries/reportsSessions";
 import type { ReportFilter } from "@/rules/reportRange";
 import type { Session } from "@/rules/session";
 import { readReport, type Report } from "@/services/reports/report";
 import { summarySlip } from "@/services/reports/summarySlip";
 import { exportWorkbook, WORKBOOK_TYPE } from "@/services/workbook/exportWorkbook";
-import { useCore, useScreenQuery } from "./core";
+import { useCore } from "./core";
+import { useScreenQuery, useWhileInFront } from "./screenQuery";
 import { useDevices } from "./devices";
 import { useLongJob } from "./longJob";
 import { usePrinting } from "./printing";
@@ -43,7 +43,7 @@ export function useReportSessions(filter: ReportFilter): SessionList {
       page.length === limit ? { after: page.at(-1), limit: LATER_PAGE } : null,
     select: joinPages,
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+    enabled: useWhileInFront(),
   });
   return {
     sessions: data ?? [],

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQueryClient } from "@tanstack/react-query";
-import { useRouter } from "expo-router";
-import { useCallback, useState } from "react";
+import { router } from "expo-router";
+import { useCallback, useId, useState } from "react";
 import { lastWrittenAt, listAuditEntries } from "@/database/queries/audit";
 import { countParked, listParked } from "@/database/queries/onSite";
 import { findLastSession, findSession, hasSessions } from "@/database/queries/sessions";
@@ -10,7 +10,8 @@ import type { Core } from "@/services/core";
 import { correctSession, undoPayment } from "@/services/corrections";
 import { collectPayment, voidSession } from "@/services/exit";
 import { searchSessions } from "@/services/lookup";
-import { useCore, useScreenQuery, useWrite } from "./core";
+import { useCore, useWrite } from "./core";
+import { useScreenQuery } from "./screenQuery";
 
 /** Every read of sessions or their audit entries has a key that starts with this. */
 export const SESSIONS_KEY = ["sessions"];
@@ -56,13 +57,20 @@ export function useLastWrittenAt() {
   }).data;
 }
 
+/** Gives how many of a type are parked, or of all types for null. */
 export function useParkedCounts() {
   const { db } = useCore();
-  const { data: byTariff = [] } = useScreenQuery({
-    queryKey: [...SESSIONS_KEY, "counts"],
+  const { data = [] } = useScreenQuery({
+    // One read for each screen, or the one in front would redraw the hidden one.
+    queryKey: [...SESSIONS_KEY, "counts", useId()],
     queryFn: () => db.read(countParked),
   });
-  return { byTariff, total: byTariff.reduce((total, { parked }) => total + parked, 0) };
+  return (tariffId: string | null) =>
+    data.reduce(
+      (total, type) =>
+        tariffId === null || type.tariffId === tariffId ? total + type.parked : total,
+      0,
+    );
 }
 
 /** Reads one screenful, and twice as much each time the list is scrolled to its end. */
@@ -102,7 +110,6 @@ export function useSessionSearch(search: string): SessionList {
 /** Opens Session detail with the row already in hand, so that the fee shows on its first frame. */
 export function useOpenSession() {
   const client = useQueryClient();
-  const router = useRouter();
   return useCallback(
     (session: Session) => {
       const queryKey = sessionKey(session.id);
@@ -110,7 +117,7 @@ export function useOpenSession() {
       void client.invalidateQueries({ queryKey, refetchType: "none" });
       router.navigate(`/session/${session.id}`);
     },
-    [client, router],
+    [client],
   );
 }
 

@@ -1,4 +1,5 @@
 import { queryOptions, useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 import { listTariffs } from "@/database/queries/tariffs";
 import type { Tariff } from "@/rules/tariff";
 import type { Core } from "@/services/core";
@@ -17,6 +18,12 @@ export const tariffsQuery = (core: Core) =>
 /** Every tariff, deactivated ones too. */
 export function useTariffs(): Tariff[] {
   return useQuery(tariffsQuery(useCore())).data ?? [];
+}
+
+/** A chosen type, or null for all. It lets go of a type that is deleted or replaced by a restore. */
+export function useTypeFilter() {
+  const [chosen, choose] = useState<string | null>(null);
+  return [useTariffs().some(({ id }) => id === chosen) ? chosen : null, choose] as const;
 }
 
 export const useAddTariff = () => useWrite(addTariff, [TARIFFS_KEY]);

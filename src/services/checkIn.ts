@@ -1,7 +1,7 @@
 import { parse } from "valibot";
 import type { Orm } from "@/database/connection";
 import { lastWrittenAt } from "@/database/queries/audit";
-import { findParkedByPlate, highestSequence, insertSession } from "@/database/queries/sessions";
+import { findParkedByPlate, insertSession, nextSequence } from "@/database/queries/sessions";
 import { requireSite, updateSite } from "@/database/queries/site";
 import { requireActiveTariff } from "@/database/queries/tariffs";
 import { vehicleSchema, type VehicleInput } from "@/rules/inputs";
@@ -37,11 +37,7 @@ async function findWarnings(orm: Orm, plate: string, now: Date): Promise<CheckIn
 async function takeTicketCode(orm: Orm, now: Date): Promise<string> {
   const site = await requireSite(orm);
   const day = ticketDay(now);
-  // The clock can return to a day that already has tickets.
-  const sequence = Math.max(
-    site.seqDay === day ? site.nextSeq : 1,
-    (await highestSequence(orm, day)) + 1,
-  );
+  const sequence = await nextSequence(orm, site, day);
   await updateSite(orm, { seqDay: day, nextSeq: sequence + 1 });
   return formatTicketCode(site.ticketPrefix, day, sequence);
 }

@@ -27,7 +27,8 @@ export function collectPayment(core: Core, payment: Payment): Promise<Session> {
     if (session.state !== "parked") throw new Refusal("notParked");
     if (isBeforeStamp(exitAt, session.entryAt)) throw new Refusal("clockBeforeEntry");
     if (quoteSession(session, exitAt, lostTicket).total !== fee) throw new Refusal("feeChanged");
-    if (!Number.isInteger(amountReceived) || amountReceived < fee) throw new Refusal("amountShort");
+    if (!Number.isSafeInteger(amountReceived) || amountReceived < fee)
+      throw new Refusal("amountShort");
 
     const paid = await changeSession(orm, sessionId, "parked", {
       state: "paid",

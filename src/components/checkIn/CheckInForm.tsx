@@ -16,7 +16,7 @@ export function CheckInForm({ strips }: { strips: ReactNode }) {
   const { t } = useWording();
   const form = useCheckInForm();
   const [editingNote, setEditingNote] = useState(false);
-  useFocusEffect(form.plate.actions.focus);
+  useFocusEffect(form.plate.focus);
 
   function keepNote(note: string) {
     form.setNote(note);
@@ -31,13 +31,13 @@ export function CheckInForm({ strips }: { strips: ReactNode }) {
           <TypeChips tariffs={form.tariffs} value={form.tariffId} onChange={form.chooseTariff} />
           <PlateField
             plate={form.plate}
-            problem={form.plateProblem}
+            problem={form.problem}
             note={form.note}
             onSubmit={form.save}
             onEditNote={() => setEditingNote(true)}
           />
         </View>
-        <Keypad actions={form.plate.actions} className="h-40 max-h-80 grow-[2]" />
+        <Keypad text={form.plate} className="h-40 max-h-80 grow-[2]" />
       </ScrollView>
       <Button
         variant="main"

@@ -9,8 +9,9 @@ import { ClockStrip, LastTicketStrip } from "./Strips";
 
 function SiteLine() {
   const { t, number } = useWording();
+  const countOf = useParkedCounts();
   return t("checkIn.subtitle", {
-    total: number(useParkedCounts().total),
+    total: number(countOf(null)),
     site: useSite()?.name ?? "",
   });
 }

@@ -1,7 +1,7 @@
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
-import type { KeypadText } from "@/hooks/keypad";
+import { useKeypadInput, type KeypadText } from "@/hooks/keypad";
 import { useWording } from "@/hooks/wording";
 import { compact, type PlateProblem } from "@/rules/plate";
 import { TYPE_SCALE } from "@/theme/tokens";
@@ -25,7 +25,8 @@ interface PlateFieldProps {
 
 export function PlateField({ plate, problem, note, onSubmit, onEditNote }: PlateFieldProps) {
   const { t } = useWording();
-  const { fontSize, onLayout } = useFittedSize(plate.text.length, TYPE_SCALE.display[0]);
+  const input = useKeypadInput(plate);
+  const { fontSize, onLayout } = useFittedSize(input.value.length, TYPE_SCALE.display[0]);
   return (
     <View
       className={classes(
@@ -39,10 +40,10 @@ export function PlateField({ plate, problem, note, onSubmit, onEditNote }: Plate
         </Text>
         <Input
           {...CODE_INPUT}
-          {...plate.inputProps}
+          {...input}
           aria-label={t("checkIn.plate")}
           maxLength={LONGEST_INPUT}
-          onChangeText={(typed) => plate.actions.write(compact(typed))}
+          onChangeText={(typed) => plate.write(compact(typed))}
           onSubmitEditing={onSubmit}
           blurOnSubmit={false}
           allowFontScaling={false}

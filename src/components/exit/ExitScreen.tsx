@@ -3,7 +3,7 @@ import ScanLine from "lucide-react-native/icons/scan-line";
 import { useCallback, useState } from "react";
 import { View } from "react-native";
 import { useCameraAccess } from "@/hooks/camera";
-import { useKeypadText } from "@/hooks/keypad";
+import { useKeypadInput, useKeypadText } from "@/hooks/keypad";
 import { useOpenOnlyMatch } from "@/hooks/sessions";
 import { useWording } from "@/hooks/wording";
 import { Keypad } from "../keypad/Keypad";
@@ -18,22 +18,23 @@ import { Viewfinder } from "./Viewfinder";
 export function ExitScreen() {
   const { t } = useWording();
   const { state, fixes, markBroken } = useCameraAccess();
-  const { text, actions, inputProps } = useKeypadText();
+  const search = useKeypadText();
+  const input = useKeypadInput(search);
   const openOnlyMatch = useOpenOnlyMatch();
   const [choseTyping, setChoseTyping] = useState(false);
   const problem = state === "granted" || state === "unknown" ? null : state;
   const typing = choseTyping || problem !== null;
 
   const backToCamera = useCallback(() => {
-    actions.clear();
-    actions.blur();
+    search.clear();
+    search.blur();
     setChoseTyping(false);
-  }, [actions]);
+  }, [search]);
   // On leaving, so that the camera is what greets the next vehicle.
   useFocusEffect(useCallback(() => backToCamera, [backToCamera]));
 
   function renderMain() {
-    if (text !== "") return <Matches search={text} />;
+    if (input.value !== "") return <Matches search={input.value} />;
     if (problem) return <CameraProblemBanner problem={problem} onFix={fixes[problem]} />;
     return state === "granted" && <Viewfinder onFailure={markBroken} />;
   }
@@ -50,10 +51,10 @@ export function ExitScreen() {
       <View className="flex-row gap-2 px-4 py-2">
         <View className="flex-1">
           <SearchField
-            {...inputProps}
+            {...input}
             label={t("onSite.search")}
             onFocus={() => setChoseTyping(true)}
-            onSubmitEditing={() => openOnlyMatch(actions.read())}
+            onSubmitEditing={() => openOnlyMatch(search.read())}
             blurOnSubmit={false}
           />
         </View>
@@ -61,7 +62,7 @@ export function ExitScreen() {
           <RoundButton icon={ScanLine} label={t("exit.backToCamera")} onPress={backToCamera} />
         )}
       </View>
-      {typing && <Keypad actions={actions} className="mb-1 h-2/5 max-h-64" />}
+      {typing && <Keypad text={search} className="mb-1 h-2/5 max-h-64" />}
     </Screen>
   );
 }

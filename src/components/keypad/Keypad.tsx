@@ -1,7 +1,7 @@
 import Delete from "lucide-react-native/icons/delete";
 import { memo } from "react";
 import { View } from "react-native";
-import type { KeypadActions } from "@/hooks/keypad";
+import type { KeypadText } from "@/hooks/keypad";
 import { useWording } from "@/hooks/wording";
 import { classes } from "../ui/classes";
 import { Icon } from "../ui/Icon";
@@ -14,10 +14,10 @@ const ROWS = [DIGITS, "QWERTYUIOP", "ASDFGHJKL", LAST_ROW];
 
 /** Digits and letters together, for plates and ticket codes. */
 export const Keypad = memo(function Keypad({
-  actions,
+  text,
   className,
 }: {
-  actions: KeypadActions;
+  text: KeypadText;
   className?: string;
 }) {
   const { t } = useWording();
@@ -30,8 +30,8 @@ export const Keypad = memo(function Keypad({
               key={character}
               label={character}
               shaded={row === DIGITS}
-              onPress={() => actions.append(character)}
-              onRelease={actions.focus}
+              onPress={() => text.append(character)}
+              onRelease={text.focus}
             >
               <Text variant="title" className="font-code" allowFontScaling={false}>
                 {character}
@@ -43,9 +43,9 @@ export const Keypad = memo(function Keypad({
               wide
               shaded
               label={t("checkIn.deleteKey")}
-              onPress={actions.erase}
-              onHold={actions.clear}
-              onRelease={actions.focus}
+              onPress={text.erase}
+              onHold={text.clear}
+              onRelease={text.focus}
             >
               <Icon as={Delete} size={24} />
             </Key>

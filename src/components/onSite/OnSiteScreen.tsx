@@ -2,20 +2,22 @@ import SquareParking from "lucide-react-native/icons/square-parking";
 import { useState } from "react";
 import { View } from "react-native";
 import { useParkedCounts, useParkedList } from "@/hooks/sessions";
+import { useTypeFilter } from "@/hooks/tariffs";
 import { useWording } from "@/hooks/wording";
 import { Notice } from "../ui/Notice";
 import { Screen } from "../ui/Screen";
 import { SearchField } from "../ui/SearchField";
 import { NoMatch } from "../vehicle/NoMatch";
 import { SessionListView } from "../vehicle/SessionListView";
-import { TypeCounts } from "./TypeCounts";
+import { TypeFilter } from "../vehicle/TypeFilter";
 
 export function OnSiteScreen() {
   const { t, number } = useWording();
   const [search, setSearch] = useState("");
-  const [tariffId, setTariffId] = useState<string | null>(null);
-  const counts = useParkedCounts();
+  const [tariffId, setTariffId] = useTypeFilter();
   const list = useParkedList(search, tariffId);
+  const countOf = useParkedCounts();
+  const total = countOf(null);
   const nothingParked = (
     <Notice icon={SquareParking} title={t("onSite.emptyTitle")} hint={t("onSite.emptyHint")} />
   );
@@ -24,13 +26,18 @@ export function OnSiteScreen() {
       inTabs
       fill
       title={t("common.tabOnSite")}
-      subtitle={t("onSite.vehicles", { count: counts.total, total: number(counts.total) })}
+      subtitle={t("onSite.vehicles", { count: total, total: number(total) })}
     >
-      <View className="px-4">
+      <View className="gap-2 px-4 pb-2">
         <SearchField label={t("onSite.search")} value={search} onChangeText={setSearch} />
+        <TypeFilter value={tariffId} onChange={setTariffId} countOf={countOf} />
       </View>
-      <TypeCounts {...counts} value={tariffId} onChange={setTariffId} />
-      <SessionListView list={list} whenEmpty={counts.total === 0 ? nothingParked : <NoMatch />} />
+      {/* A new filter starts at the top. */}
+      <SessionListView
+        key={`${tariffId} ${search !== ""}`}
+        list={list}
+        whenEmpty={total === 0 ? nothingParked : <NoMatch />}
+      />
     </Screen>
   );
 }

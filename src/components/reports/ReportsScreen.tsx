@@ -4,11 +4,11 @@ import { useWording } from "@/hooks/wording";
 import { describeRange } from "@/services/reports/report";
 import { Button } from "../ui/Button";
 import { Screen } from "../ui/Screen";
+import { TypeFilter } from "../vehicle/TypeFilter";
 import { ExportButton } from "./ExportButton";
 import { PeriodChoices } from "./PeriodChoices";
 import { ReportFigures } from "./ReportFigures";
 import { ReportList } from "./ReportList";
-import { TypeFilter } from "./TypeFilter";
 
 export function ReportsScreen() {
   const words = useWording();

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { memo } from "react";
 import { useClock } from "@/hooks/clock";
 import { useOpenSession } from "@/hooks/sessions";
@@ -15,8 +16,7 @@ interface SessionRowProps {
   markParked?: boolean;
 }
 
-/** Opens the session. While parked, its duration and fee advance by themselves. */
-export const SessionRow = memo(function SessionRow({ session, markParked }: SessionRowProps) {
+function LiveRow({ session, markParked }: SessionRowProps) {
   const { t, money, duration, timeBeside } = useWording();
   const openSession = useOpenSession();
   const { state, entryAt, tariffSnapshot: tariff } = session;
@@ -44,4 +44,11 @@ export const SessionRow = memo(function SessionRow({ session, markParked }: Sess
       className="mb-2"
     />
   );
-});
+}
+
+// By value: a new arrival shifts a refreshed list, and would otherwise redraw every row.
+const unchanged = (before: SessionRowProps, after: SessionRowProps) =>
+  replaceEqualDeep(before, after) === before;
+
+/** Opens the session. While parked, its duration and fee advance by themselves. */
+export const SessionRow = memo(LiveRow, unchanged);

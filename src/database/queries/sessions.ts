@@ -2,6 +2,7 @@ import { and, desc, eq, getTableColumns, max, sql, type SQL } from "drizzle-orm"
 import type { SessionChanges } from "@/rules/audit";
 import { Refusal } from "@/rules/refusal";
 import type { Session } from "@/rules/session";
+import type { Site } from "@/rules/site";
 import type { Orm } from "../connection";
 import { inState, sessions } from "../schema";
 
@@ -39,13 +40,14 @@ export async function findParkedByPlate(orm: Orm, plate: string): Promise<Sessio
   return latest ?? null;
 }
 
-export async function highestSequence(orm: Orm, day: string): Promise<number> {
+/** The day's next ticket number. The clock can return to a day that already has tickets. */
+export async function nextSequence(orm: Orm, site: Site, day: string): Promise<number> {
   const row = await orm
     .select({ highest: max(ticketSeq) })
     .from(sessions)
     .where(eq(ticketDay, day))
     .get();
-  return row?.highest ?? 0;
+  return Math.max(site.seqDay === day ? site.nextSeq : 1, (row?.highest ?? 0) + 1);
 }
 
 export async function hasSessions(orm: Orm, tariffId?: string): Promise<boolean> {

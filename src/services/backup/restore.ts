@@ -1,7 +1,7 @@
 import type { Orm } from "@/database/connection";
 import { lastRow } from "@/database/queries/backupTables";
 import { countParked } from "@/database/queries/onSite";
-import { highestSequence } from "@/database/queries/sessions";
+import { nextSequence } from "@/database/queries/sessions";
 import { findSite, insertSite } from "@/database/queries/site";
 import { listTariffs } from "@/database/queries/tariffs";
 import type { Site } from "@/rules/site";
@@ -39,10 +39,6 @@ async function holdingsOf(orm: Orm, site: Site): Promise<Holdings> {
     sessions: await lastRow(orm, "sessions"),
     parked: (await countParked(orm)).reduce((total, type) => total + type.parked, 0),
   };
-}
-
-async function nextSequence(orm: Orm, site: Site, day: string): Promise<number> {
-  return Math.max(site.seqDay === day ? site.nextSeq : 1, (await highestSequence(orm, day)) + 1);
 }
 
 /** Without it, a screen that closes unanswered would keep the database waiting for ever. */

@@ -46,8 +46,8 @@ export function createConnection(link: BluetoothLink, address: string, now: () =
     // A late answer to an earlier query must not pass for this one's.
     await link.read(address);
     await write(PAPER_QUERY, deadline);
-    for (let waited = 0; waited < waitMs; waited += POLL_MS) {
-      await pause(POLL_MS);
+    for (let waited = 0; waited <= waitMs; waited += POLL_MS) {
+      if (waited > 0) await pause(POLL_MS);
       const reply = (await link.read(address)).at(-1);
       if (reply !== undefined) return meansNoPaper(reply) ? "out" : "loaded";
     }
