@@ -34,12 +34,12 @@ function* readEsc(): Reading<Command> {
   const code = yield* readByte();
   const name = String.fromCharCode(code);
   if (name === "@") return { kind: "reset" };
-  if (!"MtEa".includes(name)) reject(ESC, code);
+  if (!"MtREa".includes(name)) reject(ESC, code);
 
   const value = yield* readByte();
   if (name === "E" && value <= 1) return { kind: "bold", on: value === 1 };
   if (name === "a" && value <= 1) return { kind: "centre", on: value === 1 };
-  // Font A and code page 0 are the only ones that all printers agree on.
+  // Font A, code page 0 and character set 0 are the only ones that all printers agree on.
   return value === 0 ? { kind: "nothing" } : reject(ESC, code, value);
 }
 

@@ -2,7 +2,7 @@ import { MINUTES_PER_DAY, type FeeLine } from "@/rules/fee";
 import type { Rates } from "@/rules/tariff";
 import type { Wording } from "./wording";
 
-export function describeFeeLine(line: FeeLine, { t, duration, money }: Wording): string {
+export function describeFeeLine(line: FeeLine, { t, duration, price }: Wording): string {
   switch (line.kind) {
     case "grace":
     case "first":
@@ -11,10 +11,10 @@ export function describeFeeLine(line: FeeLine, { t, duration, money }: Wording):
       return t("fee.next", {
         periods: line.periods,
         span: duration(line.minutes),
-        price: money(line.periodFee),
+        price: price(line.periodFee),
       });
     case "cap":
-      return t("fee.cap", { days: line.days, price: money(line.dailyCap) });
+      return t("fee.cap", { days: line.days, price: price(line.dailyCap) });
     case "flat":
     case "lostTicket":
       return t(`fee.${line.kind}`);
@@ -28,18 +28,18 @@ function perPeriod(minutes: number, { t, duration }: Wording): string {
 
 /** A tariff in one line, such as "1 jam Rp 2.000, +Rp 1.000/jam". */
 export function describeRates(rates: Rates, words: Wording): string {
-  const { t, duration, money } = words;
-  if (rates.flatFee) return t("fee.rateFlat", { price: money(rates.firstPeriodFee) });
+  const { t, duration, price } = words;
+  if (rates.flatFee) return t("fee.rateFlat", { price: price(rates.firstPeriodFee) });
   const parts = [
     t("fee.rateFirst", {
       span: duration(rates.firstPeriodMinutes),
-      price: money(rates.firstPeriodFee),
+      price: price(rates.firstPeriodFee),
     }),
     t("fee.rateNext", {
       span: perPeriod(rates.nextPeriodMinutes, words),
-      price: money(rates.nextPeriodFee),
+      price: price(rates.nextPeriodFee),
     }),
   ];
-  if (rates.dailyCap !== null) parts.push(t("fee.rateCap", { price: money(rates.dailyCap) }));
+  if (rates.dailyCap !== null) parts.push(t("fee.rateCap", { price: price(rates.dailyCap) }));
   return parts.join(", ");
 }

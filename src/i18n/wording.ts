@@ -31,6 +31,8 @@ export function wordingFor({ language, currency }: { language: Language; currenc
     timeBeside: (moment: Moment, beside: Moment) =>
       isSameDay(new Date(moment), new Date(beside)) ? time(moment) : dateTime(moment),
     money: (amount: number) => formatMoney(amount, currency),
+    /** For an amount inside a sentence, where a line must not end after "Rp". */
+    price: (amount: number) => formatMoney(amount, currency).replace(" ", "\u00a0"),
     number: (value: number) => formatNumber(value, currency),
     duration(minutes: number): string {
       const parts = [

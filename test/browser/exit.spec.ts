@@ -83,7 +83,7 @@ test("manual entry searches as you type, parked first", async ({ gate }) => {
   await gate.tab("Exit");
 
   const [parked, paid, car] = [
-    /^B1234XYRp 0Motorbike · 14:2\d/,
+    /^B1234XYRp 00003 · Motorbike · 14:2\d/,
     /^B1234XYPaid/,
     /^D777AB.*Car · 14:2\d/,
   ];

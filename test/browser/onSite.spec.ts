@@ -72,8 +72,8 @@ test("with 2,000 parked, it draws a screenful and scrolls on", async ({ gate, pa
   }).toPass({ intervals: [100] });
   expect(await rows(gate).count()).toBeLessThan(40);
 
-await gate.text("11/03/2026").first().click();
-await gate.button("Back").click();
-await expect(gate.text("11/03/2026").first()).toBeVisible();
-expect(await rows(gate).count()).toBeLessThan(40);
+  await gate.text("11/03/2026").first().click();
+  await gate.button("Back").click();
+  await expect(gate.text("11/03/2026").first()).toBeVisible();
+  expect(await rows(gate).count()).toBeLessThan(40);
 });

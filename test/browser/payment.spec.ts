@@ -54,7 +54,7 @@ test("a quote holds for two minutes, also across Lost ticket", async ({ gate }) 
   await gate.button("Ticket found").click();
   await gate.collect();
   await expect(gate.group("Payment")).toContainText("TotalRp 2.000");
-  await expect(gate.group("Duration")).toHaveText(/^(59 min|1 h)Duration/);
+  await expect(gate.group("Duration")).toHaveText(/^(59\smin|1\sh)Duration/);
 });
 
 test("a fee that changed is announced, and must be accepted first", async ({ gate }) => {

@@ -51,7 +51,7 @@ test("a new type is validated, shows example fees, and can be deleted while unus
   await gate.field("Further fee").fill("oops");
   await gate.chip("Flat fee").click();
   await gate.button("Save").click();
-  await gate.row("Truck Flat fee Rp 10.000").click();
+  await gate.row("Truck Flat fee Rp\\s10.000").click();
   await gate.row("Delete this type").click();
   await gate.button("Delete").click();
   await expect(gate.row("(Motorbike|Car|Truck) ")).toHaveCount(2);

@@ -22,7 +22,7 @@ import { Stay } from "./Stay";
 import { VoidButton } from "./VoidButton";
 
 export function ParkedSession({ session }: { session: Session }) {
-  const { t, money } = useWording();
+  const { t, money, price } = useWording();
   const { phone } = useDevices();
   const { printSlip, reprintSlip } = usePrinting();
   const payment = useCollectPayment();
@@ -53,7 +53,7 @@ export function ParkedSession({ session }: { session: Session }) {
       {feeChanged ? (
         <Banner
           tone="caution"
-          title={t("session.feeChanged", { from: money(changedFrom), to: money(quote.total) })}
+          title={t("session.feeChanged", { from: price(changedFrom), to: price(quote.total) })}
         />
       ) : (
         <>

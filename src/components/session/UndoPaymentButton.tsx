@@ -7,7 +7,7 @@ import { Button } from "../ui/Button";
 import { ReasonDialog } from "./ReasonDialog";
 
 export function UndoPaymentButton({ session }: { session: PaidSession }) {
-  const { t, money } = useWording();
+  const { t, price } = useWording();
   const allowed = useClock((now) => canUndoPayment(session, now));
   const [asking, setAsking] = useState(false);
   const { run, error } = useUndoPayment();
@@ -19,7 +19,7 @@ export function UndoPaymentButton({ session }: { session: PaidSession }) {
       {asking && (
         <ReasonDialog
           title={t("session.undoTitle")}
-          consequence={t("session.undoHint", { plate: session.plate, fee: money(session.fee) })}
+          consequence={t("session.undoHint", { plate: session.plate, fee: price(session.fee) })}
           commonReasons={[t("session.wrongVehicle"), t("session.wrongAmount")]}
           confirmLabel={t("session.undo")}
           error={error}

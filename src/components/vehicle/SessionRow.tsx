@@ -5,6 +5,7 @@ import { useOpenSession } from "@/hooks/sessions";
 import { useWording } from "@/hooks/wording";
 import { quoteMinutes, stayMinutes } from "@/rules/fee";
 import type { Session } from "@/rules/session";
+import { ticketNumber } from "@/rules/ticketCode";
 import { Pill } from "../ui/Pill";
 import { Row } from "../ui/Row";
 import { StatePill } from "./StatePill";
@@ -38,7 +39,9 @@ function LiveRow({ session, markParked }: SessionRowProps) {
       title={session.plate}
       isCode
       pill={pill}
-      detail={`${tariff.name} · ${entered} · ${duration(minutes)}`}
+      detail={[ticketNumber(session.ticketCode), tariff.name, entered, duration(minutes)].join(
+        " · ",
+      )}
       amount={fee === null ? undefined : money(fee)}
       onPress={() => openSession(session)}
       className="mb-2"

@@ -40,7 +40,7 @@ export const common = {
   parked: { en: "Parked", id: "Terparkir" },
   paid: { en: "Paid", id: "Lunas" },
   void: { en: "Voided", id: "Dibatalkan" },
-  days: { en: "%{value} d", id: "%{value} hari" },
-  hours: { en: "%{value} h", id: "%{value} jam" },
-  minutes: { en: "%{value} min", id: "%{value} mnt" },
+  days: { en: "%{value}\u00a0d", id: "%{value}\u00a0hari" },
+  hours: { en: "%{value}\u00a0h", id: "%{value}\u00a0jam" },
+  minutes: { en: "%{value}\u00a0min", id: "%{value}\u00a0mnt" },
 } as const satisfies Messages;

@@ -7,6 +7,9 @@ import type { PrintJob } from "./ticketPrinter";
 export const PAPER_QUERY = Uint8Array.of(0x10, 0x04, 0x04);
 export const meansNoPaper = (reply: number): boolean => (reply & 0x72) === 0x72;
 
+// Many printers start in the Chinese set, which prints $ as a yuan sign.
+const AMERICAN_SIGNS = [0x1b, 0x52, 0x00];
+
 const QR_MODULE_DOTS: Record<PaperWidth, number> = { 58: 6, 80: 8 };
 
 function drawQr(payload: string, moduleDots: number) {
@@ -53,7 +56,7 @@ function addLine(encoder: Encoder, line: FittedLine, settings: PrinterSettings):
 export function encodeSlip({ lines, settings }: PrintJob): Uint8Array {
   const columns = CHARS_PER_LINE[settings.paperWidth];
   const encoder = new Encoder({ language: "esc-pos", columns, newline: "\n", imageMode: "raster" });
-  encoder.initialize();
+  encoder.initialize().raw(AMERICAN_SIGNS);
   for (const line of fitToPaper([...lines, { kind: "feed", lines: settings.feedLines }], columns))
     addLine(encoder, line, settings);
   if (settings.cut) encoder.cut();
