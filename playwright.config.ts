@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { defineConfig } from "@playwright/test";
 import { chromiumLaunch } from "./scripts/chromium";
+import { VIEWPORT } from "./scripts/workbench";
 
 // From the folder's name, so that two checkouts can test at once.
 const port = 20_000 + (createHash("sha1").update(__dirname).digest().readUInt16BE() % 10_000);
@@ -21,8 +22,7 @@ export default defineConfig({
     baseURL: `http://localhost:${port}`,
     launchOptions: chromiumLaunch(),
     actionTimeout: 20_000,
-    // Gives the phone 360 × 640, with the workbench beside it.
-    viewport: { width: 1120, height: 672 },
+    viewport: VIEWPORT,
     locale: "en-GB",
     timezoneId: "Asia/Jakarta",
     screenshot: "only-on-failure",

@@ -12,7 +12,9 @@ export const phone: Phone = {
   language: phoneLanguage(),
   appVersion: Constants.expoConfig?.version ?? "",
   hapticTick: () => attempt(impactAsync()),
-  setKeepAwake: (awake) => attempt(awake ? activateKeepAwakeAsync() : deactivateKeepAwake()),
+  // Released first: a lock left from an earlier window would keep the new one from getting its own.
+  setKeepAwake: (awake) =>
+    attempt(deactivateKeepAwake().then(() => (awake ? activateKeepAwakeAsync() : undefined))),
   openAppSettings: () => attempt(Linking.openSettings()),
   openClockSettings: () => attempt(Linking.sendIntent("android.settings.DATE_SETTINGS")),
 };

@@ -18,7 +18,7 @@ function useRefreshAll(first: QueryKey) {
   const client = useQueryClient();
   return async () => {
     await client.invalidateQueries({ queryKey: first });
-    client.removeQueries({ type: "inactive" });
+    client.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
     await client.invalidateQueries();
   };
 }

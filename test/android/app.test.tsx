@@ -35,7 +35,7 @@ test("the whole job runs on React Native's own components and NativeWind's nativ
   const printer = createVirtualPrinter();
   let minutes = 0;
   const devices = {
-    openSqlite: async () => nodeSqlite(),
+    openSqlite: jest.fn(async () => nodeSqlite()),
     now: () => new Date(2026, 2, 12, 14, 20 + minutes),
     randomBytes,
     bluetooth: printer.link,
@@ -44,9 +44,12 @@ test("the whole job runs on React Native's own components and NativeWind's nativ
   };
   setupAllComponents();
   registerCSS(String(css), { inlineRem: 16 });
-  renderRouter("./app", {
-    wrapper: ({ children }) => <Providers devices={devices}>{children}</Providers>,
-  });
+  const mount = () =>
+    renderRouter("./app", {
+      wrapper: ({ children }) => <Providers devices={devices}>{children}</Providers>,
+    });
+
+  mount();
 
   fireEvent.changeText(await screen.findByLabelText("Site name"), "Pasar Minggu");
   for (const step of ["Continue", "Continue", "Save"]) await press(step);
@@ -86,5 +89,12 @@ test("the whole job runs on React Native's own components and NativeWind's nativ
   await press(/^Tariffs/);
   await press(/^Car/);
   expect(screen.getByLabelText("First fee")).toHaveDisplayValue("5000");
+
+  // As when Android re-creates the activity.
+  screen.unmount();
+  mount();
+  expect(await screen.findByRole("button", { name: /B1234XY/ })).toBeVisible();
+  expect(devices.openSqlite).toHaveBeenCalledTimes(1);
+  await settle();
   expect(complaints.flatMap((spy) => spy.mock.calls)).toEqual([]);
 });

@@ -50,6 +50,19 @@ test("plate, type, note and entry time are corrected, and the old ticket still s
   await expect(gate.heading("B1243XY")).toBeVisible();
 });
 
+test("confirming the picker without a change corrects nothing", async ({ gate, page }) => {
+  await gate.button("Back").click();
+  await gate.moveClock(0.5);
+  await gate.checkIn("D1");
+  await gate.scan("D1");
+  await openCorrection(gate);
+  await gate.row("Entry time").click();
+  await page.getByRole("button", { name: "OK" }).click();
+  await gate.field("Note").fill("Red");
+  await gate.button("Save").click();
+  await expect(gate.app.getByRole("listitem").last()).toHaveText(/Corrected.*none → Red$/);
+});
+
 test("a future entry time is refused, and going back asks before it loses the edit", async ({
   gate,
 }) => {

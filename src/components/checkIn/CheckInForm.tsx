@@ -5,6 +5,7 @@ import { ScrollView, View } from "react-native";
 import { useCheckInForm } from "@/hooks/checkInForm";
 import { useWording } from "@/hooks/wording";
 import { Keypad } from "../keypad/Keypad";
+import { AnyFinger } from "../ui/AnyFinger";
 import { FailureBanner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { TypeChips } from "../vehicle/TypeChips";
@@ -25,27 +26,33 @@ export function CheckInForm({ strips }: { strips: ReactNode }) {
 
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="always" contentContainerClassName="grow gap-1">
-        <View className="grow gap-2 px-4">
-          {form.error ? <FailureBanner error={form.error} /> : strips}
-          <TypeChips tariffs={form.tariffs} value={form.tariffId} onChange={form.chooseTariff} />
-          <PlateField
-            plate={form.plate}
-            problem={form.problem}
-            note={form.note}
-            onSubmit={form.save}
-            onEditNote={() => setEditingNote(true)}
-          />
-        </View>
-        <Keypad text={form.plate} className="h-40 max-h-80 grow-[2]" />
+      {/* Only this part gives way when room is short. */}
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        className="grow-0"
+        contentContainerClassName="gap-2 px-4"
+      >
+        {form.error ? <FailureBanner error={form.error} /> : strips}
+        <TypeChips
+          anyFinger
+          tariffs={form.tariffs}
+          value={form.tariffId}
+          onChange={form.chooseTariff}
+        />
       </ScrollView>
-      <Button
-        variant="main"
-        icon={Printer}
-        label={t("checkIn.save")}
-        onPress={form.save}
-        className="mx-4 mb-2 mt-1"
+      <PlateField
+        plate={form.plate}
+        problem={form.problem}
+        note={form.note}
+        onSubmit={form.save}
+        onEditNote={() => setEditingNote(true)}
       />
+      <Keypad text={form.plate} className="h-40 max-h-80 grow-[2]" />
+      <AnyFinger onTap={form.save}>
+        <View collapsable={false} className="mx-4 mb-2 mt-1">
+          <Button variant="main" icon={Printer} label={t("checkIn.save")} onPress={form.save} />
+        </View>
+      </AnyFinger>
       {editingNote && <NoteDialog note={form.note} onDone={keepNote} />}
       {form.warnings && (
         <WarningsDialog warnings={form.warnings} onContinue={form.confirm} onCancel={form.cancel} />

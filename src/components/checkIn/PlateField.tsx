@@ -7,6 +7,7 @@ import { compact, type PlateProblem } from "@/rules/plate";
 import { TYPE_SCALE } from "@/theme/tokens";
 import { Button } from "../ui/Button";
 import { classes } from "../ui/classes";
+import { FieldError } from "../ui/FieldError";
 import { useFittedSize } from "../ui/FitText";
 import { Text, TIGHT_TEXT_SCALE } from "../ui/Text";
 import { CODE_INPUT, Input } from "../ui/TextField";
@@ -30,7 +31,7 @@ export function PlateField({ plate, problem, note, onSubmit, onEditNote }: Plate
   return (
     <View
       className={classes(
-        "grow flex-row items-center gap-2 rounded-card border-2 py-1 pl-4 pr-2",
+        "mx-4 mb-1 mt-2 grow flex-row items-center gap-2 rounded-card border-2 py-1 pl-4 pr-2",
         problem ? "border-danger" : "border-ink",
       )}
     >
@@ -50,11 +51,7 @@ export function PlateField({ plate, problem, note, onSubmit, onEditNote }: Plate
           className="h-12 p-0 font-code"
           style={{ fontSize: Math.max(fontSize, SMALLEST_SIZE), includeFontPadding: false }}
         />
-        {problem && (
-          <Text role="alert" variant="detail" tone="danger">
-            {t(`input.${problem}`)}
-          </Text>
-        )}
+        {problem && <FieldError message={t(`input.${problem}`)} />}
         {!problem && note !== "" && (
           <Text variant="detail" tone="quiet" numberOfLines={1}>
             {note}

@@ -1,18 +1,14 @@
 import { View } from "react-native";
 import type { Cash } from "@/hooks/cash";
 import { useWording } from "@/hooks/wording";
+import { FieldError } from "../ui/FieldError";
 import { FitText } from "../ui/FitText";
 import { Text } from "../ui/Text";
 
 /** The change to give or the amount still short. Exact cash needs neither. */
 export function ChangeLine({ cash: { fee, received, problem = "" } }: { cash: Cash }) {
   const { t, money, inputProblem } = useWording();
-  if (received === null)
-    return (
-      <Text role="alert" variant="detail" tone="danger">
-        {inputProblem(problem)}
-      </Text>
-    );
+  if (received === null) return <FieldError message={inputProblem(problem)} />;
   if (received === fee) return null;
 
   const isShort = received < fee;

@@ -1,3 +1,4 @@
+import { isSameMinute } from "date-fns/isSameMinute";
 import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
 import { View } from "react-native";
@@ -12,7 +13,8 @@ export function EntryTimeField({ value, onChange }: { value: Date; onChange(valu
 
   async function pick(mode: DateRequest["mode"]) {
     const picked = await pickDate({ mode, value });
-    if (picked) onChange(picked);
+    // The picker drops the seconds, so OK alone would move the entry back.
+    if (picked && !isSameMinute(picked, value)) onChange(picked);
   }
 
   return (

@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { AnyFinger } from "./AnyFinger";
 import { classes } from "./classes";
 import { Icon } from "./Icon";
 import { Text, TIGHT_TEXT_SCALE } from "./Text";
@@ -24,6 +25,10 @@ interface ChoicesProps<Value> {
   columns?: number;
   /** A small label under its icon, for many chips in little room. */
   dense?: boolean;
+  /** For a row that scrolls sideways. */
+  oneRow?: boolean;
+  /** For chips beside the keypad: see `AnyFinger`. */
+  anyFinger?: boolean;
   disabled?: boolean;
   /** Flows on after the last chip. */
   children?: ReactNode;
@@ -38,6 +43,8 @@ export function Choices<Value>({
   onChange,
   columns,
   dense,
+  oneRow,
+  anyFinger,
   disabled,
   children,
 }: ChoicesProps<Value>) {
@@ -45,18 +52,24 @@ export function Choices<Value>({
   return (
     <View className="gap-2">
       {captioned && <Text variant="label">{label}</Text>}
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
+      <View
+        role="radiogroup"
+        aria-label={label}
+        className={classes("flex-row gap-1.5", !oneRow && "flex-wrap")}
+      >
         {options.map((option) => {
           const chosen = option.value === value;
           const tone = chosen ? "canvas" : "ink";
-          return (
+          const key = String(option.value);
+          const choose = () => onChange(option.value);
+          const chip = (
             <Pressable
-              key={String(option.value)}
+              key={key}
               role="radio"
               aria-checked={chosen}
               aria-label={option.accessibleName ?? option.label}
               disabled={disabled}
-              onPress={() => onChange(option.value)}
+              onPress={choose}
               style={width}
               className={classes(
                 "min-h-12 min-w-12 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-control border active:opacity-70",
@@ -78,6 +91,13 @@ export function Choices<Value>({
                 </Text>
               )}
             </Pressable>
+          );
+          return anyFinger ? (
+            <AnyFinger key={key} onTap={choose}>
+              {chip}
+            </AnyFinger>
+          ) : (
+            chip
           );
         })}
         {children}

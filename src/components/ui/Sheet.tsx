@@ -47,7 +47,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           handleComponent={null}
           backgroundComponent={null}
         >
-          <BottomSheetScrollView>
+          <BottomSheetScrollView keyboardShouldPersistTaps="always">
             <View
               className="w-full max-w-content self-center rounded-t-sheet border border-b-0 border-edge bg-canvas"
               style={{ paddingBottom: insets.bottom }}

@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from "react-native";
 import { TYPE_SCALE } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { classes } from "./classes";
+import { FieldError } from "./FieldError";
 import { Text } from "./Text";
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -65,11 +66,7 @@ export function TextField({ label, hint, error, unit, className, ...input }: Tex
           </Text>
         )}
       </View>
-      {error !== undefined && (
-        <Text role="alert" variant="detail" tone="danger">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <FieldError message={error} />}
       {error === undefined && hint !== undefined && (
         <Text variant="detail" tone="quiet">
           {hint}

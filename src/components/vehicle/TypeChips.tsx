@@ -11,6 +11,7 @@ interface TypeChipsProps {
   value: string;
   onChange(tariffId: string): void;
   captioned?: boolean;
+  anyFinger?: boolean;
 }
 
 export function TypeChips({ tariffs, ...choice }: TypeChipsProps) {

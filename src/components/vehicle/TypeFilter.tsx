@@ -32,6 +32,7 @@ export const TypeFilter = memo(function TypeFilter({ value, onChange, countOf }:
       contentContainerClassName="grow flex-col px-4"
     >
       <Choices
+        oneRow
         label={t("checkIn.type")}
         options={[option(null, t("common.all")), ...types]}
         value={value}

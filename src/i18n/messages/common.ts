@@ -29,8 +29,8 @@ export const common = {
   crashHint: { en: "Your tickets and payments are safe.", id: "Karcis dan pembayaran Anda aman." },
   openFailedTitle: { en: "Priwit cannot open its data", id: "Priwit tidak bisa membuka datanya" },
   openFailedHint: {
-    en: "Nothing was deleted. Restart the phone and try again. Do not uninstall the app or clear its storage.",
-    id: "Tidak ada yang dihapus. Mulai ulang HP lalu coba lagi. Jangan copot aplikasi atau hapus datanya.",
+    en: "Nothing was deleted. Free some storage, restart the phone and try again. Do not uninstall the app or clear its storage.",
+    id: "Tidak ada yang dihapus. Kosongkan ruang, mulai ulang HP, lalu coba lagi. Jangan copot aplikasi atau hapus datanya.",
   },
   tabCheckIn: { en: "Check-in", id: "Masuk" },
   tabExit: { en: "Exit", id: "Keluar" },

@@ -1,9 +1,7 @@
 import { expect } from "@playwright/test";
 import { CLOCK_OFFSET_KEY } from "../../../dev/devices/clock";
-import { TASK_KEY } from "../../../dev/workbench/startUpTask";
+import { OPENING_TIME, prepareFirstLoad } from "../../../scripts/workbench";
 import { translator } from "../../../src/i18n/translate";
-
-export const OPENING_TIME = "2026-03-12T14:20:00+07:00";
 
 /** The attendant's hands on the app, and the workbench around it. */
 export function gateOn(page, language = "en") {
@@ -34,15 +32,7 @@ export function gateOn(page, language = "en") {
 
     /** A fresh install, at OPENING_TIME. */
     async install({ at = OPENING_TIME, task = null } = {}) {
-      await page.addInitScript(
-        ([clockKey, time, taskKey, startUp]) => {
-          if (localStorage.getItem("test.installed")) return;
-          localStorage.setItem("test.installed", "yes");
-          localStorage.setItem(clockKey, String(time - Date.now()));
-          if (startUp) sessionStorage.setItem(taskKey, JSON.stringify(startUp));
-        },
-        [CLOCK_OFFSET_KEY, Date.parse(at), TASK_KEY, task],
-      );
+      await prepareFirstLoad(page, task, at);
       await page.goto("/");
     },
 
