@@ -16,8 +16,17 @@ export default {
   presets: [require("nativewind/preset")],
   // Colours follow the phone through the media query below. On "media", NativeWind throws in dev.
   darkMode: "class",
-  // Otherwise a browser resolves fifty unused variables on every element.
-  experimental: { optimizeUniversalDefaults: true },
+  // The look uses none of these, and each would put its variables on every element in a browser.
+  corePlugins: {
+    backdropFilter: false,
+    boxShadow: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    touchAction: false,
+    transform: false,
+  },
   theme: {
     colors: {
       transparent: "transparent",

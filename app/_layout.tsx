@@ -1,19 +1,19 @@
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { ToastHost } from "@/components/shell/ToastHost";
 import { useStackOptions } from "@/components/shell/useStackOptions";
+import { TapShield } from "@/components/ui/TapShield";
 import { useSite } from "@/hooks/site";
 
 export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
 
 export default function AppStack() {
   const isSetUp = useSite() !== null;
-  const screenOptions = useStackOptions();
+  const options = useStackOptions();
   return (
     <GestureHandlerRootView>
       <StatusBar style="auto" />
-      <Stack screenOptions={screenOptions}>
+      <Stack {...options}>
         <Stack.Protected guard={isSetUp}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="session/[id]" />
@@ -26,7 +26,7 @@ export default function AppStack() {
         </Stack.Protected>
         <Stack.Screen name="setup" />
       </Stack>
-      <ToastHost />
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

@@ -7,13 +7,13 @@ import { clearSetupDraft, useSetupDraft } from "@/store/setupDraft";
 
 export default function SetupStack() {
   const { language, profile, submitted } = useSetupDraft();
-  const screenOptions = useStackOptions();
+  const options = useStackOptions();
   const site = useSite();
   useEffect(() => clearSetupDraft, []);
   if (site) return <Redirect href={submitted ? "/printer?firstRun=1" : "/"} />;
   return (
     <WordingProvider language={language} currency={profile?.currency}>
-      <Stack screenOptions={screenOptions} />
+      <Stack {...options} />
     </WordingProvider>
   );
 }

@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 import { useStore } from "zustand";
 import { plateProblem } from "@/rules/plate";
 import type { CheckInRequest, CheckInWarnings } from "@/services/checkIn";
-import { DOUBLE_TAP_MS } from "./core";
+import { DOUBLE_TAP_MS } from "@/store/tapGuard";
 import { useDevices } from "./devices";
 import { useKeypadText } from "./keypad";
 import { usePrinting } from "./printing";

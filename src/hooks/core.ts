@@ -5,8 +5,6 @@ import { createProvided } from "./provided";
 
 export const [CoreContext, useCore] = createProvided<Core>("Core");
 
-export const DOUBLE_TAP_MS = 500;
-
 export const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {

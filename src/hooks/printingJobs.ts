@@ -3,13 +3,13 @@ import type { Wording } from "@/i18n/wording";
 import { describeFailure } from "@/services/failures";
 import { PrintFailure } from "@/services/printing/failure";
 import { usePrintingState } from "@/store/printing";
+import { DOUBLE_TAP_MS } from "@/store/tapGuard";
 import { hideToast, showToast, useToast, type Toast } from "@/store/toast";
 import { useDevices } from "./devices";
 import { useFixPrinter } from "./printer";
 import { useWording } from "./wording";
 
 /** A slip can be written in less time than lies between the two taps of a double tap. */
-const DOUBLE_TAP_MS = 600;
 
 export interface SlipJob {
   /** The same for every request of one slip. */

@@ -48,8 +48,11 @@ export function useReportSessions(filter: ReportFilter): SessionList {
   return {
     sessions: data ?? [],
     isEmpty: data?.length === 0 && !isPlaceholderData,
-    loadMore() {
-      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    async loadMore() {
+      if (!hasNextPage) return;
+      const read = await fetchNextPage({ cancelRefetch: false });
+      // A refresh that was under way takes the place of the request, and the list asks only once.
+      if (read.hasNextPage && read.data?.length === data?.length) await fetchNextPage();
     },
   };
 }

@@ -18,5 +18,13 @@ export interface Toast {
 /** One at a time: with a queue waiting, only the newest message matters. */
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
-export const showToast = (toast: Toast): void => useToast.setState({ toast });
+const SHOWN_MS = { message: 4000, choice: 8000 };
+let expiry: ReturnType<typeof setTimeout> | undefined;
+
 export const hideToast = (): void => useToast.setState({ toast: null });
+
+export function showToast(toast: Toast): void {
+  clearTimeout(expiry);
+  expiry = setTimeout(hideToast, toast.actions ? SHOWN_MS.choice : SHOWN_MS.message);
+  useToast.setState({ toast });
+}

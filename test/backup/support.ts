@@ -29,7 +29,7 @@ export async function exportText(
   return readFileSync(files.shared.at(-1).path, "utf8");
 }
 
-export function fileOf(content, chunkBytes) {
+function fileOf(content, chunkBytes) {
   const path = scratchPath("picked");
   writeFileSync(path, content);
   return inputFileAt(path, chunkBytes);

@@ -50,6 +50,18 @@ test("plate, type, note and entry time are corrected, and the old ticket still s
   await expect(gate.heading("B1243XY")).toBeVisible();
 });
 
+test("a corrected type keeps the lost-ticket penalty, and offers a new ticket", async ({
+  gate,
+}) => {
+  await gate.button("Lost ticket").click();
+  await openCorrection(gate);
+  await gate.chip("Car").click();
+  await gate.button("Save").click();
+  await expect(gate.group("Fee due")).toContainText("ParkedRp 30.000");
+  await gate.button("Reprint").click();
+  await expect(gate.slips.first()).toContainText("Car 12/03/2026");
+});
+
 test("confirming the picker without a change corrects nothing", async ({ gate, page }) => {
   await gate.button("Back").click();
   await gate.moveClock(0.5);

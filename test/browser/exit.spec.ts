@@ -108,6 +108,10 @@ test("manual entry searches as you type, parked first", async ({ gate }) => {
   await search(gate).press("Enter");
   await expect(gate.heading("D777AB")).toBeVisible();
   await gate.button("Back").click();
+  await expect(search(gate)).toHaveValue("777");
+  await gate.row("D777AB").click();
+  await gate.collect();
+  await gate.button("Next vehicle").click();
   await expect(gate.group("Camera")).toBeVisible();
   await expect(search(gate)).toHaveValue("");
 });

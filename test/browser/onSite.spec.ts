@@ -12,8 +12,12 @@ test("lists newest first, counts and filters by type, and searches", async ({ ga
   await expect(gate.app.getByRole("radio")).toHaveText(["All 3", "Motorbike 2", "Car 1"]);
   await gate.chip("Motorbike 2").click();
   await expect(rows(gate)).toHaveText([/B55BB/, /B11AA/]);
-  await gate.field("Ticket code or plate").fill("0002");
-  await expect(rows(gate)).toHaveText([/B55BB/]);
+  await gate.field("Ticket code or plate").fill("0003");
+  await expect(rows(gate)).toHaveText([/D77CC/]);
+  await gate.row("D77CC").click();
+  await gate.collect();
+  await gate.button("Next vehicle").click();
+  await expect(rows(gate)).toHaveText([/B55BB/, /B11AA/]);
   await gate.field("Ticket code or plate").fill("zz");
   await expect(gate.text("No match")).toBeVisible();
   await expect(gate.text("No vehicles parked")).toHaveCount(0);

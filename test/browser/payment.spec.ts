@@ -94,6 +94,31 @@ test("a clock before the entry blocks payment until it is put right", async ({ g
   await expect(gate.group("Payment")).toContainText("TotalRp 2.000");
 });
 
+test("a clock behind the last record is warned of beside the fee", async ({ gate }) => {
+  await gate.returnAfter(185);
+  await gate.button("Back").click();
+  await gate.checkIn("D1");
+  await gate.moveClock(-183);
+  await gate.scan("B1234XY");
+  await expect(gate.row("The phone's clock is behind")).toBeVisible();
+});
+
+test("a toast about the last receipt leaves the next plate in sight", async ({ gate, page }) => {
+  await gate.open();
+  await gate.checkIn("B1111AA");
+  await gate.checkIn("B2222BB");
+  await gate.scan("B2222BB");
+  await page.getByLabel("Printer on").uncheck();
+  await gate.collect();
+  await expect(gate.text("No receipt was printed.")).toBeVisible();
+  await gate.scan("B1111AA");
+  const [toast, plate] = [
+    await gate.button("Retry").boundingBox(),
+    await gate.heading("B1111AA").boundingBox(),
+  ];
+  expect(toast.y + toast.height).toBeLessThanOrEqual(plate.y);
+});
+
 test("a lost ticket adds the penalty, reminds of the papers, and can be undone", async ({
   gate,
 }) => {

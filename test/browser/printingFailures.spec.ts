@@ -90,7 +90,7 @@ test("Retry covers only its own ticket, and the prompt lists the rest by plate",
   await expect(gate.text("Sent")).toBeVisible();
   await expect(gate.slips).toHaveText([/B1AA/, /B3CC/]);
   await gate.button("Close").click();
-  await expect(prompt(gate)).toContainText("B2BBsaved, not printed");
+  await expect(prompt(gate)).toContainText("B2BB 0002saved, not printed");
 });
 
 test("the prompt outlasts Skip and the next ticket, until it is dismissed", async ({ gate }) => {
@@ -120,7 +120,7 @@ test("the prompt follows a corrected plate, and lets go of a vehicle that has le
   await gate.button("Back").click();
 
   await gate.tab("Check-in");
-  await expect(prompt(gate)).toHaveText(/^B7AAsaved, not printed/);
+  await expect(prompt(gate)).toHaveText(/^B7AA 0001saved, not printed/);
   await gate.button("Reprint").click();
   await expect(gate.slips.first()).toContainText("B7AA");
 });

@@ -165,7 +165,8 @@ test("an export shows progress, and can be cancelled for an arriving vehicle", a
   await page.clock.pauseAt(Date.now() + 60_000);
   await gate.button("Export Excel").click();
   await expect(gate.dialog.getByRole("progressbar")).toBeVisible();
-  await gate.button("Cancel").click();
+  // By key, because the hold against double taps is stopped too.
+  await gate.button("Cancel").press("Enter");
   await page.clock.resume();
 
   await gate.checkIn("NEXT1");

@@ -49,6 +49,7 @@ for (const [banknote, change, expected] of [
 
 test("two thumbs that overlap lose no key, type or save", async ({ gate, page, context }) => {
   await gate.open();
+  await gate.button("A").tap({ trial: true });
   const input = await context.newCDPSession(page);
   const touch = (type, touchPoints) =>
     input.send("Input.dispatchTouchEvent", { type, touchPoints });

@@ -4,8 +4,9 @@ import { useWording } from "@/hooks/wording";
 import { PrinterPill } from "../printing/PrinterPill";
 import { ReprintPrompt } from "../printing/ReprintPrompt";
 import { Screen } from "../ui/Screen";
+import { ClockStrip } from "../vehicle/ClockStrip";
 import { CheckInForm } from "./CheckInForm";
-import { ClockStrip, LastTicketStrip } from "./Strips";
+import { LastTicketStrip } from "./LastTicketStrip";
 
 function SiteLine() {
   const { t, number } = useWording();

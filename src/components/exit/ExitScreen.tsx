@@ -1,9 +1,9 @@
-import { useFocusEffect } from "expo-router";
 import ScanLine from "lucide-react-native/icons/scan-line";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { useCameraAccess } from "@/hooks/camera";
 import { useKeypadInput, useKeypadText } from "@/hooks/keypad";
+import { useOnSearchEnd } from "@/hooks/searchEnd";
 import { useOpenOnlyMatch } from "@/hooks/sessions";
 import { useWording } from "@/hooks/wording";
 import { Keypad } from "../keypad/Keypad";
@@ -25,13 +25,12 @@ export function ExitScreen() {
   const problem = state === "granted" || state === "unknown" ? null : state;
   const typing = choseTyping || problem !== null;
 
-  const backToCamera = useCallback(() => {
+  function backToCamera() {
     search.clear();
     search.blur();
     setChoseTyping(false);
-  }, [search]);
-  // On leaving, so that the camera is what greets the next vehicle.
-  useFocusEffect(useCallback(() => backToCamera, [backToCamera]));
+  }
+  useOnSearchEnd(backToCamera);
 
   function renderMain() {
     if (input.value !== "") return <Matches search={input.value} />;

@@ -1,6 +1,7 @@
 import SquareParking from "lucide-react-native/icons/square-parking";
 import { useState } from "react";
 import { View } from "react-native";
+import { useOnSearchEnd } from "@/hooks/searchEnd";
 import { useParkedCounts, useParkedList } from "@/hooks/sessions";
 import { useTypeFilter } from "@/hooks/tariffs";
 import { useWording } from "@/hooks/wording";
@@ -18,6 +19,14 @@ export function OnSiteScreen() {
   const list = useParkedList(search, tariffId);
   const countOf = useParkedCounts();
   const total = countOf(null);
+  useOnSearchEnd(() => setSearch(""));
+
+  // Whoever types a plate wants that vehicle, whatever its type.
+  function searchAllTypes(typed: string) {
+    setSearch(typed);
+    setTariffId(null);
+  }
+
   const nothingParked = (
     <Notice icon={SquareParking} title={t("onSite.emptyTitle")} hint={t("onSite.emptyHint")} />
   );
@@ -29,7 +38,7 @@ export function OnSiteScreen() {
       subtitle={t("onSite.vehicles", { count: total, total: number(total) })}
     >
       <View className="gap-2 px-4 pb-2">
-        <SearchField label={t("onSite.search")} value={search} onChangeText={setSearch} />
+        <SearchField label={t("onSite.search")} value={search} onChangeText={searchAllTypes} />
         <TypeFilter value={tariffId} onChange={setTariffId} countOf={countOf} />
       </View>
       {/* A new filter starts at the top. */}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { usePrinting } from "@/hooks/printing";
 import { useWording } from "@/hooks/wording";
 import type { Session } from "@/rules/session";
+import { ticketNumber } from "@/rules/ticketCode";
 import { clearFailedTickets } from "@/store/printing";
 import { useToast } from "@/store/toast";
 import { Button } from "../ui/Button";
@@ -32,7 +33,8 @@ function FailedTicket({ session, isSent, onShowQr }: FailedTicketProps) {
       <View className="min-h-12 flex-1 justify-center">
         <Text variant="code">{plate}</Text>
         <Text variant="detail" tone="quiet">
-          {session.tariffSnapshot.name} · {time(session.entryAt)}
+          {ticketNumber(session.ticketCode)} · {session.tariffSnapshot.name} ·{" "}
+          {time(session.entryAt)}
         </Text>
       </View>
       {isSent ? (

@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 import { useFailedTickets, usePrinting } from "@/hooks/printing";
 import { useWording } from "@/hooks/wording";
 import type { Session } from "@/rules/session";
+import { ticketNumber } from "@/rules/ticketCode";
 import { clearFailedTickets } from "@/store/printing";
 import { Button } from "../ui/Button";
 import { Icon } from "../ui/Icon";
@@ -23,9 +24,9 @@ const MOST_NAMED = 6;
 function WholePlates({ sessions }: { sessions: Session[] }) {
   return (
     <View className="h-5 flex-row flex-wrap gap-2 overflow-hidden">
-      {sessions.slice(0, MOST_NAMED).map(({ id, plate }) => (
+      {sessions.slice(0, MOST_NAMED).map(({ id, plate, ticketCode }) => (
         <Text key={id} {...ONE_LINE} className="font-code">
-          {plate}
+          {sessions.length === 1 ? `${plate} ${ticketNumber(ticketCode)}` : plate}
         </Text>
       ))}
     </View>

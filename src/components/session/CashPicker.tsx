@@ -25,7 +25,6 @@ export function CashPicker({ cash: { fee, typed, setTyped, received, problem } }
           aria-label={t("session.received")}
           placeholder={t("session.otherAmount")}
           inputMode="numeric"
-          selectTextOnFocus
           value={typed}
           onChangeText={setTyped}
           className={classes(

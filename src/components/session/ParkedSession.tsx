@@ -1,5 +1,4 @@
 import ReceiptText from "lucide-react-native/icons/receipt-text";
-import { useState } from "react";
 import { View } from "react-native";
 import { useCash } from "@/hooks/cash";
 import { useDevices } from "@/hooks/devices";
@@ -8,10 +7,11 @@ import { useHeldQuote } from "@/hooks/quote";
 import { useCollectPayment } from "@/hooks/sessions";
 import { useWording } from "@/hooks/wording";
 import type { Session } from "@/rules/session";
+import { useTapGuard } from "@/store/tapGuard";
 import { Banner, FailureBanner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Hero } from "../ui/Hero";
-import { TapGuard } from "../ui/TapGuard";
+import { ClockStrip } from "../vehicle/ClockStrip";
 import { StatePill } from "../vehicle/StatePill";
 import { CashPicker } from "./CashPicker";
 import { ChangeLine } from "./ChangeLine";
@@ -21,17 +21,23 @@ import { SessionFrame } from "./SessionFrame";
 import { Stay } from "./Stay";
 import { VoidButton } from "./VoidButton";
 
-export function ParkedSession({ session }: { session: Session }) {
+interface ParkedSessionProps {
+  session: Session;
+  lostTicket: boolean;
+  setLostTicket(lost: boolean): void;
+}
+
+export function ParkedSession({ session, lostTicket, setLostTicket }: ParkedSessionProps) {
   const { t, money, price } = useWording();
   const { phone } = useDevices();
   const { printSlip, reprintSlip } = usePrinting();
   const payment = useCollectPayment();
-  const [lostTicket, setLostTicket] = useState(false);
   const { quote, quotedAt, changedFrom, accept } = useHeldQuote(session, lostTicket);
   const cash = useCash(quote.total);
   const feeChanged = changedFrom !== null;
   const amountReceived = cash.received ?? NaN;
   const canCollect = !feeChanged && amountReceived >= quote.total;
+  useTapGuard(`${feeChanged} ${lostTicket}`);
 
   function collect(withReceipt: boolean) {
     payment.run(
@@ -75,24 +81,24 @@ export function ParkedSession({ session }: { session: Session }) {
           className="flex-auto px-1"
         />
       </View>
-      <TapGuard key={String(feeChanged)}>
-        {feeChanged ? (
-          <Button variant="main" label={t("session.acceptFee")} onPress={acceptNewFee} />
-        ) : (
-          <Button
-            variant="main"
-            icon={ReceiptText}
-            label={t("session.collect")}
-            disabled={!canCollect}
-            onPress={() => collect(true)}
-          />
-        )}
-      </TapGuard>
+
+      {feeChanged ? (
+        <Button variant="main" label={t("session.acceptFee")} onPress={acceptNewFee} />
+      ) : (
+        <Button
+          variant="main"
+          icon={ReceiptText}
+          label={t("session.collect")}
+          disabled={!canCollect}
+          onPress={() => collect(true)}
+        />
+      )}
     </>
   );
 
   return (
     <SessionFrame session={session} action={<MoreMenu session={session} />} footer={footer}>
+      <ClockStrip />
       <Hero
         caption={t("session.feeDue")}
         figure={money(quote.total)}

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Session } from "@/rules/session";
+import { useTapGuard } from "@/store/tapGuard";
 import { useGoBack } from "../ui/Header";
 import { Screen } from "../ui/Screen";
-import { TapGuard } from "../ui/TapGuard";
 import { History } from "./History";
 
 interface SessionFrameProps {
@@ -15,18 +15,17 @@ interface SessionFrameProps {
 
 /** What Session detail has in every state: the vehicle on top and its history below. */
 export function SessionFrame({ session, children, ...screen }: SessionFrameProps) {
+  useTapGuard();
   return (
-    <TapGuard className="flex-1">
-      <Screen
-        isCode
-        title={session.plate}
-        subtitle={`${session.ticketCode} · ${session.tariffSnapshot.name}`}
-        onBack={useGoBack()}
-        {...screen}
-      >
-        <View className="gap-2">{children}</View>
-        <History sessionId={session.id} />
-      </Screen>
-    </TapGuard>
+    <Screen
+      isCode
+      title={session.plate}
+      subtitle={`${session.ticketCode} · ${session.tariffSnapshot.name}`}
+      onBack={useGoBack()}
+      {...screen}
+    >
+      <View className="gap-2">{children}</View>
+      <History sessionId={session.id} />
+    </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { useClock } from "@/hooks/clock";
+import { usePrinterStatus } from "@/hooks/printer";
 import { usePrinting } from "@/hooks/printing";
 import { useWording } from "@/hooks/wording";
 import { changeDue, settledQuote, type PaidSession } from "@/rules/session";
@@ -20,6 +21,7 @@ export function SettledSession({ session, justPaid }: { session: PaidSession; ju
   const { t, money, timeBeside } = useWording();
   const { reprintSlip } = usePrinting();
   const time = useClock((now) => timeBeside(session.exitAt, now));
+  const isPrinting = usePrinterStatus() === "printing";
   const change = money(changeDue(session));
   const footer = (
     <>
@@ -54,6 +56,9 @@ export function SettledSession({ session, justPaid }: { session: PaidSession; ju
         {!justPaid && <AmountLine label={t("session.change")} amount={change} />}
       </Panel>
       <Stay session={session} end={new Date(session.exitAt)} />
+      {!session.receiptPrinted && !isPrinting && (
+        <Banner tone="quiet" title={t("session.noReceipt")} />
+      )}
     </SessionFrame>
   );
 }

@@ -20,7 +20,7 @@ export function UndoPaymentButton({ session }: { session: PaidSession }) {
         <ReasonDialog
           title={t("session.undoTitle")}
           consequence={t("session.undoHint", { plate: session.plate, fee: price(session.fee) })}
-          commonReasons={[t("session.wrongVehicle"), t("session.wrongAmount")]}
+          commonReasons={[t("session.wrongVehicle"), t("session.didNotLeave")]}
           confirmLabel={t("session.undo")}
           error={error}
           onConfirm={(reason) => run({ sessionId: session.id, reason })}

@@ -8,7 +8,6 @@ import { Banner, FailureBanner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { MenuGroup } from "../ui/Menu";
 import { Screen } from "../ui/Screen";
-import { TapGuard } from "../ui/TapGuard";
 import { Text } from "../ui/Text";
 import { TariffRow } from "../vehicle/TariffRow";
 
@@ -25,10 +24,10 @@ export function TariffsStep() {
     setUp.run({ profile, language, tariffs });
   };
   const footer = (
-    <TapGuard className="gap-2">
+    <>
       <FailureBanner error={setUp.error} />
       <Button variant="main" label={t("common.continue")} onPress={finish} />
-    </TapGuard>
+    </>
   );
   return (
     <Screen

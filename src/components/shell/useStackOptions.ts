@@ -1,10 +1,11 @@
+import { holdTaps } from "@/store/tapGuard";
 import { usePalette } from "@/theme/usePalette";
 
 export function useStackOptions() {
-  // No transitions: each would cost every rider in the queue a third of a second.
+  const contentStyle = { backgroundColor: usePalette().canvas };
   return {
-    headerShown: false,
-    animation: "none",
-    contentStyle: { backgroundColor: usePalette().canvas },
+    // No transitions: each would cost every rider in the queue a third of a second.
+    screenOptions: { headerShown: false, animation: "none", contentStyle },
+    screenListeners: { focus: holdTaps },
   } as const;
 }

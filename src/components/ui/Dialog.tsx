@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 
 interface DialogProps {
@@ -16,13 +17,7 @@ interface DialogProps {
 export function Dialog({ title, onClose, children, actions }: DialogProps) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
         <View
           className="flex-1 justify-center p-4"
@@ -39,6 +34,6 @@ export function Dialog({ title, onClose, children, actions }: DialogProps) {
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Header, type HeaderProps } from "./Header";
+import { ToastHost } from "./ToastHost";
 
 interface ScreenProps extends HeaderProps {
   children: ReactNode;
@@ -21,12 +22,13 @@ export function Screen({ children, footer, fill, inTabs, ...header }: ScreenProp
       <View
         className="w-full max-w-content flex-1 self-center"
         style={{
-          paddingTop: insets.top,
+          marginTop: insets.top,
           paddingBottom: inTabs ? 0 : insets.bottom,
           paddingLeft: insets.left,
           paddingRight: insets.right,
         }}
       >
+        <ToastHost covering={inTabs} />
         <Header {...header} />
         {fill ? (
           <View className="flex-1">{children}</View>

@@ -20,6 +20,8 @@ export const checkIn = {
   firstHint: { en: "Type the plate, then save.", id: "Ketik plat nomor, lalu simpan." },
   lastPrinted: { en: "no. %{number} printed", id: "no. %{number} tercetak" },
   lastSaved: { en: "no. %{number} saved", id: "no. %{number} tersimpan" },
+  lastPaid: { en: "no. %{number} paid", id: "no. %{number} lunas" },
+  lastVoided: { en: "no. %{number} voided", id: "no. %{number} dibatalkan" },
   open: { en: "Open", id: "Buka" },
   warningTitle: { en: "Check in anyway?", id: "Tetap masukkan?" },
   duplicate: { en: "%{plate} is already parked", id: "%{plate} sudah terparkir" },

@@ -10,7 +10,6 @@ export const common = {
   save: { en: "Save", id: "Simpan" },
   skip: { en: "Skip", id: "Lewati" },
   retry: { en: "Retry", id: "Ulangi" },
-  loading: { en: "Loading", id: "Memuat" },
   openSettings: { en: "Open settings", id: "Buka setelan" },
   all: { en: "All", id: "Semua" },
   discardTitle: { en: "Discard your changes?", id: "Buang perubahan?" },

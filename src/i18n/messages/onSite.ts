@@ -14,7 +14,7 @@ export const onSite = {
   },
   noMatchTitle: { en: "No match", id: "Tidak ditemukan" },
   noMatchHint: {
-    en: "Try part of the plate, or the ticket's number.",
-    id: "Coba sebagian plat, atau nomor karcisnya.",
+    en: "Try part of the plate, or the ticket's number. For a vehicle that has left, type its whole plate or code on Exit.",
+    id: "Coba sebagian plat, atau nomor karcisnya. Untuk kendaraan yang sudah pergi, ketik plat atau kode lengkapnya di Keluar.",
   },
 } as const satisfies Messages;

@@ -32,8 +32,8 @@ export const printing = {
     id: "Keluarkan kertas yang macet, lalu matikan dan nyalakan lagi. Isi daya jika baterai lemah.",
   },
 
-  ticketFailed: { en: "No ticket for %{plate}", id: "Karcis %{plate} gagal" },
-  receiptFailed: { en: "No receipt for %{plate}", id: "Struk %{plate} gagal" },
+  ticketFailed: { en: "No ticket for %{plate}", id: "Karcis %{plate} belum tercetak" },
+  receiptFailed: { en: "No receipt for %{plate}", id: "Struk %{plate} belum tercetak" },
   slipFailed: { en: "Not printed: %{title}", id: "Gagal cetak: %{title}" },
   savedNotPrinted: { en: "saved, not printed", id: "belum dicetak" },
   severalNotPrinted: { en: "%{total} saved, not printed", id: "%{total} belum dicetak" },

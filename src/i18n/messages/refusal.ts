@@ -38,11 +38,11 @@ export const refusal = {
   },
   feeChanged: {
     en: "The fee has changed. Check it before collecting.",
-    id: "Tarif berubah. Periksa dulu sebelum menagih.",
+    id: "Biaya berubah. Periksa dulu sebelum menagih.",
   },
   amountShort: {
     en: "The amount received is less than the fee.",
-    id: "Uang yang diterima kurang dari tarif.",
+    id: "Uang yang diterima kurang dari biaya parkir.",
   },
   entryInFuture: {
     en: "The entry time cannot be later than now.",

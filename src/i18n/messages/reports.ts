@@ -30,7 +30,7 @@ export const reports = {
   printedAt: { en: "Printed", id: "Dicetak" },
 
   exportExcel: { en: "Export Excel", id: "Ekspor Excel" },
-  exporting: { en: "Making the Excel file", id: "Membuat file Excel" },
+  exporting: { en: "Making the Excel file", id: "Membuat berkas Excel" },
   exportFailed: { en: "The report was not exported", id: "Laporan gagal diekspor" },
   exportedAt: { en: "Exported", id: "Diekspor" },
   tooManyRows: {
