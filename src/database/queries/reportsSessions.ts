@@ -26,13 +26,13 @@ const STAY_FIELDS = [
 /** A session without the fields that no export shows, which are most of its bytes. */
 export type Stay = Pick<Session, (typeof STAY_FIELDS)[number] | "lostTicket">;
 
-// One JSON text for a row costs much less to fetch and map than twelve values.
-const stayAsJson = sql
-  .raw(
-    `json_object(${STAY_FIELDS.map((field) => `'${field}', ${field}`).join()},
-    'lostTicket', json(iif(lostTicket, 'true', 'false')))`,
-  )
-  .mapWith((json: string): Stay => JSON.parse(json));
+const asJson = `json_object(${STAY_FIELDS.map((field) => `'${field}', ${field}`).join()},
+  'lostTicket', json(iif(lostTicket, 'true', 'false')))`;
+
+// One JSON text for a page costs much less to fetch and map than twelve values for each row.
+const pageOfStays = sql
+  .raw(`json_group_array(${asJson})`)
+  .mapWith((json: string): Stay[] => JSON.parse(json));
 
 export interface PageRequest {
   /** The last session of the page before. */
@@ -89,13 +89,19 @@ export async function walkReportSessions(
   async function walk(where: (later: SQL | undefined) => SQL | undefined): Promise<void> {
     let page: Stay[] = [];
     do {
-      const rows = await orm
-        .select({ stay: stayAsJson })
+      const rows = orm
+        .select({ fields: sql.raw([...STAY_FIELDS, "lostTicket"].join()) })
         .from(sessions)
         .where(where(beyond(">", page.at(-1))))
         .orderBy(...byEntry(asc))
         .limit(limit);
-      page = rows.map(({ stay }) => stay);
+      page =
+        (
+          await orm
+            .select({ stays: pageOfStays })
+            .from(sql`${rows}`)
+            .get()
+        )?.stays ?? [];
       await take(page);
     } while (page.length === limit);
   }

@@ -11,15 +11,26 @@ const QUICK = { level: 2, mem: 4 } as const;
 
 const escapeXml = (text: string) => text.replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
-// Codes, plates and states are single words, which need neither escapes nor their spaces kept.
-const textXml = (text: string) =>
-  /^[A-Za-z\d-]*$/.test(text)
-    ? `<t>${text}</t>`
-    : `<t xml:space="preserve">${escapeXml(textCell(text))}</t>`;
+// Codes, plates and states need neither escapes nor their spaces kept.
+const SINGLE_WORD = /^[A-Za-z\d-]*$/;
 
-/** An inline string is never read as a formula or a number. */
-const cellContent = (value: string | number) =>
-  typeof value === "number" ? `><v>${value}</v>` : ` t="inlineStr"><is>${textXml(value)}</is>`;
+/** Writes one column's cells. An inline string is never read as a formula or a number. */
+function cellWriter(letter = "", style = "") {
+  // Joined once here, because a cell's cost is the number of its pieces.
+  const start = `<c r="${letter}`;
+  const [asNumber, asWord, asText] = [
+    "><v>",
+    ' t="inlineStr"><is><t>',
+    ' t="inlineStr"><is><t xml:space="preserve">',
+  ].map((opening) => ['"', style, opening].join(""));
+  return (row: string, value: CellValue): string => {
+    if (value === null) return "";
+    if (typeof value === "number") return `${start}${row}${asNumber}${value}</v></c>`;
+    return SINGLE_WORD.test(value)
+      ? `${start}${row}${asWord}${value}</t></is></c>`
+      : `${start}${row}${asText}${escapeXml(textCell(value))}</t></is></c>`;
+  };
+}
 
 /** Has exceljs write the workbook with one model row, which shows where rows go and their styles. */
 async function takeApart(sheet: Worksheet, rowCount: number) {
@@ -38,7 +49,7 @@ async function takeApart(sheet: Worksheet, rowCount: number) {
     head: xml
       .slice(0, model.index)
       .replace(/(<dimension ref="A1:[A-Z]+)2/, (_, start) => `${start}${rowCount + 1}`),
-    cells: [...model[0].matchAll(MODEL_CELL)].map(([, letter, style]) => ({ letter, style })),
+    cells: [...model[0].matchAll(MODEL_CELL)].map(([, letter, style]) => cellWriter(letter, style)),
     tail: xml.slice(model.index + model[0].length),
   };
 }
@@ -72,10 +83,7 @@ export async function openRowWriter(file: OutputFile, sheet: Worksheet, rowCount
   function rowXml(values: CellValue[]): string {
     const number = String(++rowNumber);
     let xml = `<row r="${number}">`;
-    cells.forEach(({ letter, style }, index) => {
-      const value = values[index] ?? null;
-      if (value !== null) xml += `<c r="${letter}${number}"${style}${cellContent(value)}</c>`;
-    });
+    cells.forEach((cellXml, index) => (xml += cellXml(number, values[index] ?? null)));
     return `${xml}</row>`;
   }
 
