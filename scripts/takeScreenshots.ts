@@ -23,19 +23,18 @@ async function takeScreenshots() {
   for (const key of "B1234XY") await tap(key);
   await save("check-in");
   await tap("Save & print");
+  for (const step of ["+1 hour", "+1 hour", "+30 min"]) await tap(step);
   await tap("On site", "tab");
   await save("on-site");
-  for (const step of ["+1 hour", "+1 hour", "+30 min", "Scan this ticket"]) await tap(step);
+  await tap("Scan this ticket");
   await tap("5.000", "radio");
   await save("fee");
   await tap("Collect & print receipt");
   await page.waitForTimeout(700);
   await page.screenshot({ path: "docs/images/workbench.png", scale: "css" });
   await tap("Next vehicle");
-  await tap("Settings", "tab");
-  await tap("Bahasa Indonesia", "radio");
   await page.emulateMedia({ colorScheme: "dark" });
-  await tap("Laporan", "tab");
+  await tap("Reports", "tab");
   await save("reports");
   await browser.close();
 }

@@ -121,7 +121,7 @@ test("the prompt follows a corrected plate, and lets go of a vehicle that has le
 
   await gate.tab("Check-in");
   await expect(prompt(gate)).toHaveText(/^B7AA 0001saved, not printed/);
-  await gate.button("Reprint").click();
+  await prompt(gate).getByRole("button", { name: "Reprint" }).click();
   await expect(gate.slips.first()).toContainText("B7AA");
 });
 
