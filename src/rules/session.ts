@@ -1,4 +1,4 @@
-import { startOfDay } from "date-fns/startOfDay";
+import { isSameDay } from "date-fns/isSameDay";
 import { quoteFee, type FeeQuote } from "./fee";
 import type { TariffTerms } from "./tariff";
 
@@ -47,9 +47,9 @@ export const settledQuote = (session: PaidSession): FeeQuote =>
 
 export const changeDue = (session: PaidSession): number => session.amountReceived - session.fee;
 
-/** Only until the day of the exit is over, so that closed days keep their revenue. */
+/** Only on the day of payment, so that closed days keep their revenue. */
 export const canUndoPayment = (session: PaidSession, now: Date): boolean =>
-  new Date(session.exitAt) >= startOfDay(now);
+  isSameDay(new Date(session.exitAt), now);
 
 export const UNPAID = {
   state: "parked",
