@@ -23,6 +23,7 @@ async function takeScreenshots() {
   for (const key of "B1234XY") await tap(key);
   await save("check-in");
   await tap("Save & print");
+  await page.getByTestId("slip").waitFor();
   for (const step of ["+1 hour", "+1 hour", "+30 min"]) await tap(step);
   await tap("On site", "tab");
   await save("on-site");

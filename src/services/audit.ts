@@ -1,22 +1,22 @@
 import type { Orm } from "@/database/connection";
 import { insertAuditEntry } from "@/database/queries/audit";
 import type { AuditAction, AuditDetail } from "@/rules/audit";
-import { toStamp } from "@/rules/time";
+import type { Session } from "@/rules/session";
 import type { Core } from "./core";
 
-/** Call it with the handle of the transaction that makes the change. */
+/** Call it with the handle of the transaction that makes the change. It takes the change's time. */
 export function recordAudit(
   core: Core,
   orm: Orm,
-  sessionId: string,
+  changed: Pick<Session, "id" | "updatedAt">,
   action: AuditAction,
   detail: AuditDetail | null = null,
 ): Promise<void> {
   return insertAuditEntry(orm, {
     id: core.newId(),
-    sessionId,
+    sessionId: changed.id,
     action,
-    at: toStamp(core.now()),
+    at: changed.updatedAt,
     detail,
   });
 }

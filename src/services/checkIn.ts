@@ -64,7 +64,7 @@ export function checkIn(core: Core, request: CheckInRequest): Promise<CheckInOut
       updatedAt: stamp,
     };
     await insertSession(orm, session);
-    await recordAudit(core, orm, session.id, "create");
+    await recordAudit(core, orm, session, "create");
     return { session };
   });
 }

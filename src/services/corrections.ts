@@ -38,7 +38,7 @@ async function applyEdit(
     ...after,
     updatedAt: toStamp(core.now()),
   });
-  await recordAudit(core, orm, session.id, "edit", { before: valuesIn(session), after, reason });
+  await recordAudit(core, orm, edited, "edit", { before: valuesIn(session), after, reason });
   return edited;
 }
 

@@ -38,7 +38,7 @@ export function collectPayment(core: Core, payment: Payment): Promise<Session> {
       amountReceived,
       updatedAt: toStamp(now),
     });
-    await recordAudit(core, orm, sessionId, "pay");
+    await recordAudit(core, orm, paid, "pay");
     return paid;
   });
 }
@@ -58,7 +58,7 @@ export function voidSession(core: Core, { sessionId, reason }: ReasonedRequest):
       voidedAt: stamp < entryAt ? entryAt : stamp,
       updatedAt: stamp,
     });
-    await recordAudit(core, orm, sessionId, "void");
+    await recordAudit(core, orm, voided, "void");
     return voided;
   });
 }

@@ -36,7 +36,7 @@ export async function openVariedSite(options) {
   await core.db.write(async (orm) => {
     await markTicketPrinted(orm, receipt, receipt.exitAt);
     await markReceiptPrinted(orm, receipt, receipt.exitAt);
-    await recordAudit(core, orm, receipt.id, "reprint", { slip: "receipt" });
+    await recordAudit(core, orm, receipt, "reprint", { slip: "receipt" });
   });
   await pay(lost, { lostTicket: true });
   await voidSession(core, { sessionId: voided.id, reason: "wrong plate" });

@@ -118,6 +118,7 @@ test("the list reads further pages, down to the first arrival", async ({ page, g
   await gate.field("Plate number").fill("FIRST1");
   await gate.button("Save & print").click();
   await gate.dialog.getByRole("button", { name: /^Continue/ }).click();
+  await expect(gate.slips).toContainText("FIRST1");
   await gate.moveClock(10 * 60);
 
   await gate.tab("Reports");

@@ -28,6 +28,13 @@ test("stores a parked session with its snapshot and audit entry", async () => {
   ]);
 });
 
+test("the audit entry has the entry time, even if the clock moves during the save", async () => {
+  const core = { ...site.core, now: () => new Date(site.clock.addMinutes(60)) };
+  const { session } = await checkIn(core, { plate: "B1", tariffId: site.motorbike.id, note: "" });
+  const [entry] = await core.db.read((orm) => listAuditEntries(orm, session.id));
+  expect(entry.at).toBe(session.entryAt);
+});
+
 test("fifty check-ins at once get the numbers 1 to 50", async () => {
   const codes = await Promise.all(Array.from({ length: 50 }, nextCode));
   expect(codes.map((code) => Number(code.slice(10)))).toEqual(codes.map((_, index) => index + 1));

@@ -44,7 +44,8 @@ async function draftSlip(orm: Orm, { sessionId, kind }: SlipRequest): Promise<Dr
 function draftReprint(core: Core, request: SlipRequest): Promise<Draft | null> {
   return core.db.write(async (orm) => {
     const draft = await draftSlip(orm, request);
-    if (draft) await recordAudit(core, orm, request.sessionId, "reprint", { slip: request.kind });
+    const reprinted = { id: request.sessionId, updatedAt: toStamp(core.now()) };
+    if (draft) await recordAudit(core, orm, reprinted, "reprint", { slip: request.kind });
     return draft;
   });
 }
