@@ -2,6 +2,7 @@ import { and, asc, desc, eq, gte, lt, sql, type SQL } from "drizzle-orm";
 import type { ReportFilter } from "@/rules/reportRange";
 import type { Session } from "@/rules/session";
 import type { Orm } from "../connection";
+import { jsonObject } from "../jsonObject";
 import { sessions, tariffs } from "../schema";
 import { enteredBefore, paidIn, voidedIn, within } from "./reportsTotals";
 import { selectSessions } from "./sessions";
@@ -21,18 +22,18 @@ const STAY_FIELDS = [
   "amountReceived",
   "voidReason",
   "voidedAt",
+  "lostTicket",
 ] as const;
 
 /** A session without the fields that no export shows, which are most of its bytes. */
-export type Stay = Pick<Session, (typeof STAY_FIELDS)[number] | "lostTicket">;
+export type Stay = Pick<Session, (typeof STAY_FIELDS)[number]>;
 
-const asJson = `json_object(${STAY_FIELDS.map((field) => `'${field}', ${field}`).join()},
-  'lostTicket', json(iif(lostTicket, 'true', 'false')))`;
+const asJson = jsonObject(STAY_FIELDS.map((field) => sessions[field]));
 
 // One JSON text for a page costs much less to fetch and map than twelve values for each row.
-const pageOfStays = sql
-  .raw(`json_group_array(${asJson})`)
-  .mapWith((json: string): Stay[] => JSON.parse(json));
+const pageOfStays = sql`json_group_array(${asJson})`.mapWith((json: string): Stay[] =>
+  JSON.parse(json),
+);
 
 export interface PageRequest {
   /** The last session of the page before. */
@@ -90,7 +91,7 @@ export async function walkReportSessions(
     let page: Stay[] = [];
     do {
       const rows = orm
-        .select({ fields: sql.raw([...STAY_FIELDS, "lostTicket"].join()) })
+        .select({ fields: sql.raw(STAY_FIELDS.join()) })
         .from(sessions)
         .where(where(beyond(">", page.at(-1))))
         .orderBy(...byEntry(asc))
