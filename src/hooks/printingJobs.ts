@@ -9,8 +9,6 @@ import { useDevices } from "./devices";
 import { useFixPrinter } from "./printer";
 import { useWording } from "./wording";
 
-/** A slip can be written in less time than lies between the two taps of a double tap. */
-
 export interface SlipJob {
   /** The same for every request of one slip. */
   key: string;
@@ -81,6 +79,7 @@ export function useStartJob(): (job: SlipJob, isRepeat?: boolean) => void {
           if (again && usePrintingState.getState().status === "bluetoothOff")
             await bluetooth.requestEnable();
           await job.send(again);
+          // A slip can be written in less time than lies between the two taps of a double tap.
           setTimeout(release, job.followsSave && !again ? 0 : DOUBLE_TAP_MS);
         } catch (error) {
           release();

@@ -1,6 +1,7 @@
-import { keepPreviousData, useQueryClient } from "@tanstack/react-query";
+import { keepPreviousData, useQueryClient, type QueryKey } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useCallback, useId, useState } from "react";
+import type { Orm } from "@/database/connection";
 import { lastWrittenAt, listAuditEntries } from "@/database/queries/audit";
 import { countParked, listParked } from "@/database/queries/onSite";
 import { findLastSession, findSession, hasSessions } from "@/database/queries/sessions";
@@ -20,51 +21,28 @@ const sessionKey = (id: string) => [...SESSIONS_KEY, "one", id];
 
 const FIRST_PAGE = 16;
 
-export function useSession(id: string) {
-  const { db } = useCore();
-  return useScreenQuery({
-    queryKey: sessionKey(id),
-    queryFn: () => db.read((orm) => findSession(orm, id)),
-  }).data;
-}
-
-export function useSessionHistory(id: string) {
-  const { db } = useCore();
-  const queryFn = () => db.read((orm) => listAuditEntries(orm, id));
-  return useScreenQuery({ queryKey: [...SESSIONS_KEY, "history", id], queryFn }).data ?? [];
-}
-
 /** Undefined until it is known. */
-export function useHasSessions(tariffId?: string) {
+function useRead<Data>(queryKey: QueryKey, read: (orm: Orm) => Promise<Data>) {
   const { db } = useCore();
-  const queryFn = () => db.read((orm) => hasSessions(orm, tariffId));
-  return useScreenQuery({ queryKey: [...SESSIONS_KEY, "exist", tariffId], queryFn }).data;
+  return useScreenQuery({ queryKey, queryFn: () => db.read(read) }).data;
 }
 
-export function useLastSession() {
-  const { db } = useCore();
-  return useScreenQuery({
-    queryKey: [...SESSIONS_KEY, "last"],
-    queryFn: () => db.read(findLastSession),
-  }).data;
-}
+export const useSession = (id: string) => useRead(sessionKey(id), (orm) => findSession(orm, id));
 
-export function useLastWrittenAt() {
-  const { db } = useCore();
-  return useScreenQuery({
-    queryKey: [...SESSIONS_KEY, "lastWritten"],
-    queryFn: () => db.read(lastWrittenAt),
-  }).data;
-}
+export const useSessionHistory = (id: string) =>
+  useRead([...SESSIONS_KEY, "history", id], (orm) => listAuditEntries(orm, id)) ?? [];
+
+export const useHasSessions = (tariffId?: string) =>
+  useRead([...SESSIONS_KEY, "exist", tariffId], (orm) => hasSessions(orm, tariffId));
+
+export const useLastSession = () => useRead([...SESSIONS_KEY, "last"], findLastSession);
+
+export const useLastWrittenAt = () => useRead([...SESSIONS_KEY, "lastWritten"], lastWrittenAt);
 
 /** Gives how many of a type are parked, or of all types for null. */
 export function useParkedCounts() {
-  const { db } = useCore();
-  const { data = [] } = useScreenQuery({
-    // One read for each screen, or the one in front would redraw the hidden one.
-    queryKey: [...SESSIONS_KEY, "counts", useId()],
-    queryFn: () => db.read(countParked),
-  });
+  // One read for each screen, or the one in front would redraw the hidden one.
+  const data = useRead([...SESSIONS_KEY, "counts", useId()], countParked) ?? [];
   return (tariffId: string | null) =>
     data.reduce(
       (total, type) =>
